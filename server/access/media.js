@@ -1,0 +1,13 @@
+import sql from 'sql-template-tag'
+import { canSeeMember } from './people.js'
+import { canSeePost } from './posts.js'
+
+/** A key proves nothing: a file, as the row `media`, has the audience of the one thing it is attached to. */
+export const canReadMedia = (viewer) => sql`
+  case coalesce(media.attached_type, 'edit')
+    when 'edit' then media.owner_id = ${viewer}
+    when 'post' then (select ${canSeePost(viewer)} from posts post where post.id = media.attached_id)
+    when 'avatar' then ${canSeeMember(viewer, sql`media.attached_id`)}
+    when 'track' then true
+    else false
+  end`

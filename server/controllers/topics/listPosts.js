@@ -1,0 +1,14 @@
+import sql from 'sql-template-tag'
+import { pageLimit, pageQuery } from '../../db/paging.js'
+import { operation } from '../../http/operation.js'
+import { readPostPage } from '../posts/_present.js'
+import { postsInTopic } from '../posts/_streams.js'
+import { topicIdOf, topicParams } from './_find.js'
+
+export default operation({
+  route: 'GET /topics/:slug/posts',
+  params: topicParams,
+  query: pageQuery,
+  run: async ({ db, userId, params, query }) =>
+    readPostPage(db, userId, sql`${postsInTopic(userId, query.cursor, await topicIdOf(db, params.slug))} ${pageLimit}`)
+})

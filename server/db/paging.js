@@ -1,0 +1,26 @@
+import sql, { raw } from 'sql-template-tag'
+import * as z from 'zod'
+
+export const PAGE_SIZE = 24
+
+const BAD_CURSOR = 'That page is not valid'
+
+const cursor = z.string()
+  .transform((text) => Buffer.from(text, 'base64url').toString().split(' '))
+  .pipe(z.tuple([z.iso.datetime(BAD_CURSOR), z.uuid(BAD_CURSOR)], BAD_CURSOR))
+
+export const pageQuery = z.object({ cursor: cursor.optional() })
+
+/** The condition for rows after a cursor in newest-first order. `columns` names the time and the id. */
+export const olderThan = (position, columns) =>
+  position ? sql`(${raw(columns)}) < (${position[0]}::timestamptz, ${position[1]}::uuid)` : sql`true`
+
+/** One row more than a page, which tells `toPage` whether another follows. */
+export const pageLimit = raw(`limit ${PAGE_SIZE + 1}`)
+
+export function toPage (rows, positionOf = (row) => [row.createdAt, row.id]) {
+  const items = rows.slice(0, PAGE_SIZE)
+  if (rows.length <= PAGE_SIZE) return { items, next: null }
+  const [time, id] = positionOf(items.at(-1))
+  return { items, next: Buffer.from(`${time.toISOString()} ${id}`).toString('base64url') }
+}

@@ -1,0 +1,39 @@
+import cookie from '@fastify/cookie'
+import cors from '@fastify/cors'
+import Fastify from 'fastify'
+import { notFound } from '../errors.js'
+import { loadModules } from '../loadModules.js'
+import { TUS_HEADERS } from '../media/uploads.js'
+import { answerError } from './answerError.js'
+import { authenticate, cookieSecretOf } from './authenticate.js'
+
+// Clients name a content type even when they send no body. Upload parts stay unread, for the tus server.
+function readBodies (api) {
+  const parseJson = api.getDefaultJsonParser('error', 'error')
+  api.addContentTypeParser('application/json', { parseAs: 'string' },
+    (request, text, done) => text ? parseJson(request, text, done) : done(null))
+  api.addContentTypeParser('*', (request, payload, done) => done(null))
+}
+
+export async function buildApi (services) {
+  const api = Fastify({ forceCloseConnections: true, exposeHeadRoutes: false })
+  api.decorate('services', services)
+  api.decorateRequest('session', null)
+  api.setErrorHandler(answerError)
+  api.setNotFoundHandler(() => { throw notFound() })
+
+  await api.register(cookie, { secret: cookieSecretOf(services.settings.encryptionKey) })
+  await api.register(cors, {
+    origin: services.settings.appOrigins,
+    credentials: true,
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [...TUS_HEADERS, 'Content-Range'],
+    maxAge: 3600
+  })
+
+  api.addHook('onRequest', authenticate)
+  readBodies(api)
+
+  for (const [, route] of await loadModules(new URL('../controllers/', import.meta.url))) api.route(route)
+  return api
+}

@@ -2,6 +2,9 @@ export const FITS = ['contain', 'cover']
 
 const INSET = { share: 1 / 3, margin: 48, top: 144 }
 
+/** The colour behind everything. A background image covers it. */
+export const backgroundColorOf = ({ background }) => background?.type === 'color' ? background.value : '#000000'
+
 // Whole, even pixels: 4:2:0 video can't be placed between them.
 const even = (value) => 2 * Math.round(value / 2)
 

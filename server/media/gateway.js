@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { pipeline } from 'node:stream/promises'
+import { rangeAnswer } from './ranges.js'
+import { readSegments } from './segments.js'
+
+/**
+ * Lets FFmpeg read encrypted files, and bytes in memory, with no plain copy on disk. `work` gets
+ * `urlOfFile` and `urlOfBytes`, whose secret loopback addresses last until it ends.
+ */
+export async function withGateway (work) {
+  const shared = new Map()
+  let storeFault
+
+  async function * readStored (file, start, end) {
+    try {
+      yield * readSegments(file, start, end)
+    } catch (error) {
+      storeFault = error
+      throw error
+    }
+  }
+
+  const server = createServer((request, response) => {
+    const item = shared.get(request.url)
+    if (!item) return response.writeHead(404).end()
+    const { status, headers, start, end } = rangeAnswer(item.size, request.headers.range)
+    // FFmpeg hangs up whenever it seeks.
+    pipeline(item.read(start, end), response.writeHead(status, headers)).catch(() => response.destroy())
+  })
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+
+  function share (size, read) {
+    const path = `/${randomUUID()}`
+    shared.set(path, { size, read })
+    return `http://127.0.0.1:${server.address().port}${path}`
+  }
+
+  return work({
+    urlOfFile: (file) => share(file.size, (start, end) => readStored(file, start, end)),
+    urlOfBytes: (bytes) => share(bytes.length, (start, end) => [bytes.subarray(start, end)])
+  }).finally(() => {
+    server.close()
+    server.closeAllConnections()
+    // FFmpeg takes a broken read for the end of its input, and would hold the last frame.
+    if (storeFault) throw storeFault
+  })
+}

@@ -1,0 +1,86 @@
+import { FRAME } from '@sotto/core/edit/format'
+import { panesOf } from '@sotto/core/edit/layout'
+import { musicIdOf, partsOf, sourceIdOf } from '@sotto/core/edit/sources'
+import { Refusal } from '@sotto/core/limits'
+import { imageOf, openImage } from '../media/images.js'
+import { probe } from '../media/probe.js'
+import { readFileBytes } from '../media/store.js'
+import { blaming } from './blame.js'
+import { backgroundPixels, overlayPixels } from './stills.js'
+
+// Players disagree about lengths, so a trim may end this far past the last frame.
+const OVERRUN_MS = 250
+
+const STILL = { isStill: true, index: 0, color: { range: 'pc' }, turn: {} }
+
+export const lengthMsOf = ({ startSec, endSec }) => (endSec - startSec) * 1000
+
+function checkPicture ({ video, image }, { outMs }) {
+  if (!video && !image) throw new Refusal('This file has no picture')
+  if (video && outMs > lengthMsOf(video) + OVERRUN_MS + 0.5) {
+    throw new Refusal(`It is trimmed past the end of its video, which lasts ${(lengthMsOf(video) / 1000).toFixed(1)} seconds`)
+  }
+}
+
+function checkSound ({ audio }) {
+  if (!audio) throw new Refusal('This file has no sound')
+}
+
+const usesOf = (edit) => [
+  ...edit.clips.flatMap((clip, index) => partsOf(clip).map((part) => (
+    { role: part === clip ? 'clip' : 'partner', index, id: sourceIdOf(part), check: (media) => checkPicture(media, part) }
+  ))),
+  ...edit.voiceovers.map((take, index) => ({ role: 'take', index, id: take.mediaKey, check: checkSound })),
+  ...musicIdOf(edit) ? [{ role: 'music', id: musicIdOf(edit), check: checkSound }] : []
+]
+
+async function openFile (file, { gateway, signal }) {
+  if (file.kind === 'image') return { image: await openImage(await readFileBytes(file)) }
+  const url = gateway.urlOfFile(file)
+  const { video, audio } = await probe(url, signal)
+  return { video: video && { ...video, url }, audio: audio && { ...audio, url } }
+}
+
+/** Each source's `video`, `audio` or `image` by id, once every use of it is known to be possible. */
+export async function openMedia (job) {
+  const opening = new Map()
+  return new Map(await Promise.all(usesOf(job.edit).map((use) => blaming(use, async () => {
+    if (!opening.has(use.id)) opening.set(use.id, job.onCore(() => openFile(job.sources.get(use.id), job)))
+    const media = await opening.get(use.id)
+    use.check(media)
+    return [use.id, media]
+  }))))
+}
+
+async function shareStill (pixels, { gateway }) {
+  return { ...STILL, url: gateway.urlOfBytes(await imageOf(pixels).png({ compressionLevel: 1 }).toBuffer()) }
+}
+
+/** A photo is decoded once, no larger than its largest pane needs. */
+async function stillOf (id, media, job) {
+  const { image } = media.get(id)
+  const sizeOf = (part) => media.get(sourceIdOf(part)).video ?? media.get(sourceIdOf(part)).image
+  const panes = job.edit.clips.flatMap((clip) => panesOf(clip, sizeOf, FRAME)).filter(({ part }) => sourceIdOf(part) === id)
+  const needed = (side) => Math.max(2, Math.min(image[side], Math.max(...panes.map(({ box, crop }) => Math.round(box[side] / crop[side])))))
+  const pixels = await image.pixelsAt({ width: needed('width'), height: needed('height') })
+  return { ...await shareStill(pixels, job), width: image.width, height: image.height, hasAlpha: image.hasAlpha }
+}
+
+/** What the picture is made of, as plain data: `pictures` by source id, the `background` image and the `overlays`. */
+export async function preparePictures (media, job) {
+  const { edit, onCore } = job
+  const pictureOf = async ([id, { video, image }]) =>
+    [id, image ? await blaming(usesOf(edit).find((use) => use.id === id), () => onCore(() => stillOf(id, media, job))) : video]
+  const overlayOf = (overlay) => onCore(async () => {
+    const pixels = await overlayPixels(overlay, FRAME, job)
+    return [overlay, { ...await shareStill(pixels, job), ...pixels.raw, hasAlpha: true, x: pixels.left, y: pixels.top }]
+  })
+  const backgroundOf = async () => ({ ...await shareStill(await backgroundPixels(FRAME, job), job), ...FRAME })
+
+  const [pictures, overlays, background] = await Promise.all([
+    Promise.all([...media].map(pictureOf)),
+    Promise.all(edit.overlays.map(overlayOf)),
+    edit.background?.type === 'image' && onCore(backgroundOf)
+  ])
+  return { pictures: new Map(pictures), overlays: new Map(overlays), background }
+}

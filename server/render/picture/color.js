@@ -1,0 +1,36 @@
+import { FPS } from '@sotto/core/edit/format'
+import { gradeYuv, NEUTRAL } from '@sotto/core/edit/grade'
+import { BY_TIME, enabledFor, perFrame } from './graph.js'
+
+// Limited range: each plane's level for a value of zero, and for one more.
+const PLANES = [{ name: 'y', zero: 16, span: 219 }, { name: 'u', zero: 128, span: 224 }, { name: 'v', zero: 128, span: 224 }]
+
+/** Once its hue is turned, a grade is a straight line on each plane. */
+function tablesOf (grade) {
+  const [atZero, atOne] = [0, 1].map((value) => gradeYuv({ ...grade, hue: 0 }, [value, value, value]))
+  return PLANES.map(({ name, zero, span }, plane) => {
+    const slope = atOne[plane] - atZero[plane]
+    return { name, table: `val*${slope.toFixed(4)}+${(zero * (1 - slope) + span * atZero[plane] + 0.5).toFixed(2)}` }
+  })
+}
+
+export const fillFilter = (yuv) => `lutyuv=${PLANES.map(({ name, zero, span }, plane) => `${name}=${Math.round(zero + span * yuv[plane])}`).join(':')}`
+
+export const gradeFilters = (grade) => [
+  ...grade.hue ? [`hue=h=${grade.hue}`] : [],
+  `lutyuv=${tablesOf(grade).map(({ name, table }) => `${name}=${table}`).join(':')}`
+]
+
+/** Filters that give each frame its own grade, or leave it alone where that is null. */
+export function timedGradeFilters (grades) {
+  const cues = grades.flatMap((grade, frame) => grade
+    ? `${(Math.max(0, frame - 0.5) / FPS).toFixed(4)} ${tablesOf(grade).map(({ name, table }) => `lutyuv@timed ${name} ${table}`).join(',')}`
+    : [])
+  if (!cues.length) return []
+  const hues = grades.map((grade) => (grade ?? NEUTRAL).hue)
+  return [
+    ...hues.some(Boolean) ? [`hue=h='${perFrame(BY_TIME, hues)}':${enabledFor(hues)}`] : [],
+    `sendcmd=c='${cues.join(';')}'`,
+    `lutyuv@timed=${enabledFor(grades)}`
+  ]
+}

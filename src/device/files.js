@@ -1,0 +1,43 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
+
+/* The member's files. Paths are relative, because iOS moves the app's folder on every update. */
+
+const fileAt = (path) => new File(Paths.document, path)
+
+function placeFor (path) {
+  const file = fileAt(path)
+  file.parentDirectory.create({ intermediates: true, idempotent: true })
+  return file
+}
+
+/** Copies what a picker, camera or recorder gave, since those live in a cache that the system may empty. */
+export const keepFile = async (path, { uri }) => new File(uri).copy(placeFor(path), { overwrite: true })
+
+export const writeFile = async (path, bytes) => placeFor(path).write(bytes)
+
+export const fileUri = async (path) => fileAt(path).uri
+
+export const hasFile = async (path) => fileAt(path).exists
+
+export const fileSize = async (path) => fileAt(path).size
+
+/** Reads through a handle: `File.slice()` would load the whole file. */
+export async function readPart (path, start, end) {
+  const handle = fileAt(path).open(FileMode.ReadOnly)
+  try {
+    handle.offset = start
+    return handle.readBytes(end - start)
+  } finally {
+    handle.close()
+  }
+}
+
+export const folderSize = async (path) => new Directory(Paths.document, path).info().size ?? 0
+
+async function removeEntry (entry) {
+  if (entry.exists) entry.delete()
+}
+
+export const removeFile = (path) => removeEntry(fileAt(path))
+
+export const removeFolder = (path) => removeEntry(new Directory(Paths.document, path))

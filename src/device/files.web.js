@@ -1,0 +1,53 @@
+import { sum } from '@sotto/core/numbers'
+import { createStore, del, get, promisifyRequest, set } from 'idb-keyval'
+
+const blobs = createStore('sotto-files', 'files')
+const objectUrls = new Map()
+
+const inFolder = (path) => IDBKeyRange.bound(`${path}/`, `${path}/\uffff`)
+
+function revokeUrls (matches) {
+  for (const [path, url] of objectUrls) {
+    if (!matches(path)) continue
+    URL.revokeObjectURL(url)
+    objectUrls.delete(path)
+  }
+}
+
+async function save (path, blob) {
+  // Asks the browser not to evict drafts when the disk runs low.
+  navigator.storage.persist()
+  await set(path, blob, blobs)
+  revokeUrls((other) => other === path)
+}
+
+export const keepFile = async (path, { uri, file }) => save(path, file ?? await (await fetch(uri)).blob())
+
+export const writeFile = (path, bytes) => save(path, new Blob([bytes]))
+
+export async function fileUri (path) {
+  const blob = await get(path, blobs)
+  if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(blob))
+  return objectUrls.get(path)
+}
+
+export const hasFile = async (path) => Boolean(await get(path, blobs))
+
+export const fileSize = async (path) => (await get(path, blobs)).size
+
+export const readPart = async (path, start, end) => new Uint8Array(await (await get(path, blobs)).slice(start, end).arrayBuffer())
+
+export async function folderSize (path) {
+  const files = await blobs('readonly', (table) => promisifyRequest(table.getAll(inFolder(path))))
+  return sum(files.map((file) => file.size))
+}
+
+export function removeFile (path) {
+  revokeUrls((other) => other === path)
+  return del(path, blobs)
+}
+
+export function removeFolder (path) {
+  revokeUrls((other) => other.startsWith(`${path}/`))
+  return del(inFolder(path), blobs)
+}

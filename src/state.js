@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { atom, getDefaultStore } from 'jotai'
+import { atomWithStorage, createJSONStorage, unwrap } from 'jotai/utils'
+
+export const store = getDefaultStore()
+
+/** A setting that the device remembers. */
+export const preferenceAtom = (name, initial) =>
+  unwrap(atomWithStorage(`preference/${name}`, initial, createJSONStorage(() => AsyncStorage)), (last) => last ?? initial)
+
+export const servicesAtom = atom(null)
+
+/** `{ userId, token, isConfirmed }`, or null when signed out. A new identity is confirmed by its check words. */
+export const sessionAtom = atom(null)
+
+export const isReachableAtom = atom(true)
+
+export const themeChoiceAtom = preferenceAtom('theme', 'system')
+
+export const isMutedAtom = atom(true)
+
+export const dialogAtom = atom(null)

@@ -1,11 +1,14 @@
 import cookie from '@fastify/cookie'
 import cors from '@fastify/cors'
+import helmet from '@fastify/helmet'
 import Fastify from 'fastify'
 import { notFound } from '../errors.js'
 import { loadModules } from '../loadModules.js'
 import { TUS_HEADERS } from '../media/uploads.js'
 import { answerError } from './answerError.js'
 import { authenticate, cookieSecretOf } from './authenticate.js'
+import { SECURITY_HEADERS } from './securityHeaders.js'
+import { serveWebApp } from './webApp.js'
 
 // Clients name a content type even when they send no body. Upload parts stay unread, for the tus server.
 function readBodies (api) {
@@ -22,6 +25,7 @@ export async function buildApi (services) {
   api.setErrorHandler(answerError)
   api.setNotFoundHandler(() => { throw notFound() })
 
+  await api.register(helmet, SECURITY_HEADERS)
   await api.register(cookie, { secret: cookieSecretOf(services.settings.encryptionKey) })
   await api.register(cors, {
     origin: services.settings.appOrigins,
@@ -35,5 +39,6 @@ export async function buildApi (services) {
   readBodies(api)
 
   for (const [, route] of await loadModules(new URL('../controllers/', import.meta.url))) api.route(route)
+  await serveWebApp(api)
   return api
 }

@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
+import * as z from 'zod'
+import { SetupError } from './setupError.js'
+
+const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/
+
+const rule = (name, what) => `Set ${name} to ${what}.`
+
+const fileSetting = (name) => z.string().transform((file, context) => {
+  try {
+    return readFileSync(file)
+  } catch {
+    context.addIssue(rule(name, 'the path of a PEM file that Sotto can read'))
+    return z.NEVER
+  }
+}).optional()
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string(rule('DATABASE_URL', 'PostgreSQL’s address, such as postgres://user:password@host/sotto')).regex(/^postgres(ql)?:\/\//),
+  ENCRYPTION_KEY: z.string(rule('ENCRYPTION_KEY', '64 hex digits, such as the output of "openssl rand -hex 32"')).regex(/^[0-9a-f]{64}$/i),
+  MEDIA_DIR: z.string().default('media'),
+  PORT: z.coerce.number(rule('PORT', 'a number from 0 to 65535')).int().min(0).max(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  TLS_CERT: fileSetting('TLS_CERT'),
+  TLS_KEY: fileSetting('TLS_KEY'),
+  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: rule('SMTP_URL', 'an address such as smtps://user:password@host') }).optional(),
+  OPERATOR_EMAIL: z.email(rule('OPERATOR_EMAIL', 'an e-mail address')).optional()
+})
+  .refine((env) => !env.TLS_CERT === !env.TLS_KEY, 'Set both TLS_CERT and TLS_KEY, or neither.')
+  .refine((env) => !env.SMTP_URL === !env.OPERATOR_EMAIL, 'Set both SMTP_URL and OPERATOR_EMAIL, or neither.')
+  .refine((env) => env.TLS_CERT || env.TRUST_PROXY || LOOPBACK.test(env.HOST),
+    'To listen beyond this machine, set TLS_CERT and TLS_KEY, or set TRUST_PROXY if a proxy provides TLS.')
+
+export function readSettings (environment) {
+  const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)))
+  if (error) throw new SetupError(error.issues[0].message)
+  return {
+    databaseUrl: env.DATABASE_URL,
+    encryptionKey: Buffer.from(env.ENCRYPTION_KEY, 'hex'),
+    mediaDir: path.resolve(env.MEDIA_DIR),
+    port: env.PORT,
+    host: env.HOST,
+    tls: env.TLS_CERT && { cert: env.TLS_CERT, key: env.TLS_KEY },
+    trustProxy: env.TRUST_PROXY,
+    smtpUrl: env.SMTP_URL,
+    operatorEmail: env.OPERATOR_EMAIL,
+    appOrigins: []
+  }
+}

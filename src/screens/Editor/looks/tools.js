@@ -1,0 +1,3 @@
+export const lookTools = () => []
+
+export const lookActions = { effects: () => [], overlays: () => [] }

@@ -1,0 +1,3 @@
+export const soundTools = () => []
+
+export const soundActions = { music: () => [], takes: () => [] }

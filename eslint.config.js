@@ -27,8 +27,11 @@ const zones = [
   { target: '.', from: ['./dev', './bench', './test'] }
 ]
 
+// Standard expects JSX in .jsx files only; React Native keeps it in .js.
+const withJsxEverywhere = (config) => config.name?.endsWith('/jsx') ? { ...config, files: ['**/*.js'], ignores: [] } : config
+
 export default [
-  ...neostandard({ ignores: resolveIgnoresFromGitignore() }),
+  ...neostandard({ ignores: resolveIgnoresFromGitignore() }).map(withJsxEverywhere),
   { rules: { complexity: ['error', { max: 10, variant: 'modified' }] } },
   {
     files: PRODUCT.map((path) => path.replace('**', '**/*.js')),

@@ -6,7 +6,7 @@ import { requireUploads } from './attachments.js'
 import { cleanVideo, cleanVoice } from './cleanRecording.js'
 import { withGateway } from './gateway.js'
 import { imageOf, openImage, photoJpeg, pixelsOf, thumbnailJpeg } from './images.js'
-import { refuseUnreadable } from './probe.js'
+import { probe, refuseUnreadable } from './probe.js'
 import { readFileBytes } from './store.js'
 
 const AVATAR = { width: 512, height: 512 }
@@ -25,7 +25,7 @@ async function cleanPhoto (file) {
   return { copy: await photoJpeg(pixels), thumbnail: await thumbnailJpeg(pixels), ...size }
 }
 
-const throughGateway = (clean) => (file) => withGateway(({ urlOfFile }) => clean(urlOfFile(file)).catch(refuseUnreadable))
+const throughGateway = (clean) => (file) => withGateway((gateway) => probe(file, gateway).then(clean).catch(refuseUnreadable))
 
 const CLEANERS = { avatar: cleanAvatar, photo: cleanPhoto, video: throughGateway(cleanVideo), voice: throughGateway(cleanVoice) }
 

@@ -1,57 +1,75 @@
 import { FPS, FRAME } from '@sotto/core/edit/format'
-import { MEDIA_LIMITS, Refusal } from '@sotto/core/limits'
-import { AS_RGB, conformPicture, conformSound } from './conform.js'
-import { AAC, H264, readAac } from './encoders.js'
+import { assertWithin, MEDIA_LIMITS, Refusal } from '@sotto/core/limits'
+import { AS_RGB, conformPicture, conformSound, COUNTING_SAMPLES, isWideColor } from './conform.js'
+import { AAC, AAC_FIRST_PACKET_SEC, H264, WITHOUT_SEI } from './encoders.js'
 import { ffmpeg, inputArgs, PIPED_MP4 } from './ffmpeg.js'
 import { thumbnailJpeg } from './images.js'
 import { readTrack, writeMp4 } from './mp4.js'
-import { probe, UNREADABLE } from './probe.js'
+import { NO_PICTURE, NO_SOUND, UNREADABLE } from './probe.js'
 
 // A recorder that is stopped at the limit runs a little over it.
 const VOICE_GRACE_MS = 1000
+const AAC_PRIMING_SEC = 0.1
+const PLAYABLE_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High']
+const PLAYABLE_SIDE = 3840
 
-const trackArgs = (url, { index }) => ['-copyts', '-noautorotate', ...inputArgs(url), '-map', `0:${index}`]
+/** The clockwise angle that a turn amounts to; undefined if it mirrors, which not every player does. */
+function rotationOf ({ swaps, mirrorsX, mirrorsY }) {
+  if (swaps === (mirrorsX !== mirrorsY)) return 90 * Number(swaps) + 180 * Number(mirrorsY)
+}
 
-function sizeFor ({ width, height }) {
+// A track whose edit list hides footage is never copied: the copy would still hold that footage.
+const playsAsItIs = (video) => video.codec === 'h264' && PLAYABLE_PROFILES.includes(video.profile) && !isWideColor(video) &&
+  video.hasSquarePixels && Math.max(video.width, video.height) <= PLAYABLE_SIDE && rotationOf(video.turn) !== undefined && !video.hiddenSec
+
+const soundsAsItIs = (audio) => audio.codec === 'aac' && audio.profile === 'LC' && audio.channels <= 2 && audio.hiddenSec < AAC_PRIMING_SEC
+
+function reducedSize ({ width, height }) {
   const scale = Math.min(1, FRAME.height / Math.max(width, height))
   const side = (length) => Math.max(2, 2 * Math.round(length * scale / 2))
   return { width: side(width), height: side(height) }
 }
 
-async function cleanSound (url, audio, fromSec) {
-  const { bytes } = await ffmpeg([...trackArgs(url, audio), '-af', conformSound(audio, fromSec).join(), ...AAC, ...PIPED_MP4])
-  return readAac(bytes)
+const trackArgs = ({ url, index }) => ['-copyts', '-noautorotate', ...inputArgs(url), '-map', `0:${index}`]
+
+const pictureFilters = (video) => ['setpts=PTS-STARTPTS', `fps=${FPS}`, ...conformPicture(video, reducedSize(video))].join()
+
+async function trackFrom (args, firstSec) {
+  const track = await readTrack((await ffmpeg([...args, ...PIPED_MP4])).bytes, firstSec)
+  if (!track.packets.length) throw new Refusal(UNREADABLE)
+  return track
 }
 
-async function cleanPicture (url, video, size) {
-  const filters = ['setpts=PTS-STARTPTS', `fps=${FPS}`, ...conformPicture(video, size)]
-  const { bytes } = await ffmpeg([...trackArgs(url, video), '-vf', filters.join(), ...H264, ...PIPED_MP4])
-  const { config, packets } = await readTrack(bytes)
-  return { config, packets: packets.map((packet) => packet.clone({ timestamp: packet.timestamp - packets[0].timestamp })) }
+function cleanSound (audio, { startSec, lengthSec }, timing = []) {
+  if (soundsAsItIs(audio)) return trackFrom([...trackArgs(audio), '-c', 'copy'], audio.firstPacketSec - startSec)
+  return trackFrom([...trackArgs(audio), '-af', [...timing, ...conformSound(audio, startSec, lengthSec)].join(), ...AAC], AAC_FIRST_PACKET_SEC)
 }
 
-async function firstFrame (url, video, size) {
-  const filters = [...conformPicture(video, size), AS_RGB]
-  const { bytes } = await ffmpeg([...trackArgs(url, video), '-vf', filters.join(), '-frames:v', 1, '-f', 'rawvideo', 'pipe:1'])
+async function cleanPicture (video) {
+  if (playsAsItIs(video)) {
+    const copied = await trackFrom([...trackArgs(video), '-c', 'copy', ...WITHOUT_SEI])
+    return { ...copied, rotation: rotationOf(video.turn), size: { width: video.width, height: video.height } }
+  }
+  return { ...await trackFrom([...trackArgs(video), '-vf', pictureFilters(video), ...H264, '-g', FPS]), size: reducedSize(video) }
+}
+
+async function firstFrame (video) {
+  const { bytes } = await ffmpeg([...trackArgs(video), '-vf', `${pictureFilters(video)},${AS_RGB}`, '-frames:v', 1, '-f', 'rawvideo', 'pipe:1'])
   if (!bytes.length) throw new Refusal(UNREADABLE)
-  return thumbnailJpeg({ input: bytes, raw: { ...size, channels: 3 } })
+  return thumbnailJpeg({ input: bytes, raw: { ...reducedSize(video), channels: 3 } })
 }
 
-export async function cleanVideo (url) {
-  const { video, audio } = await probe(url)
-  if (!video) throw new Refusal('This file has no picture')
-  const size = sizeFor(video)
-  const thumbnail = await firstFrame(url, video, size)
-  const [picture, sound] = await Promise.all([cleanPicture(url, video, size), audio && cleanSound(url, audio, video.startSec)])
+export async function cleanVideo ({ video, audio }) {
+  if (!video) throw new Refusal(NO_PICTURE)
+  const thumbnail = await firstFrame(video)
+  const [picture, sound] = await Promise.all([cleanPicture(video), audio && cleanSound(audio, video)])
   const bytes = await writeMp4({ video: picture, audio: sound })
-  return { copy: { bytes, kind: 'video', contentType: 'video/mp4' }, thumbnail, ...size, durationSec: video.endSec - video.startSec }
+  return { copy: { bytes, kind: 'video', contentType: 'video/mp4' }, thumbnail, ...picture.size, durationSec: video.lengthSec }
 }
 
-export async function cleanVoice (url) {
-  const { audio } = await probe(url)
-  if (!audio) throw new Refusal('This file has no sound')
-  const durationSec = audio.endSec - audio.startSec
-  if (durationSec * 1000 > MEDIA_LIMITS.voiceMessageMs.max + VOICE_GRACE_MS) throw new Refusal(MEDIA_LIMITS.voiceMessageMs.message)
-  const bytes = await writeMp4({ audio: await cleanSound(url, audio, audio.startSec) })
-  return { copy: { bytes, kind: 'audio', contentType: 'audio/mp4' }, durationSec }
+export async function cleanVoice ({ audio }) {
+  if (!audio) throw new Refusal(NO_SOUND)
+  assertWithin(MEDIA_LIMITS.voiceMessageMs, audio.lengthSec * 1000 - VOICE_GRACE_MS)
+  const bytes = await writeMp4({ audio: await cleanSound(audio, { ...audio, startSec: 0 }, [COUNTING_SAMPLES]) })
+  return { copy: { bytes, kind: 'audio', contentType: 'audio/mp4' }, durationSec: audio.lengthSec }
 }

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
+import { rm, writeFile } from 'node:fs/promises'
 import { createServer } from 'node:http'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { rangeAnswer } from './ranges.js'
 import { readSegments } from './segments.js'
@@ -11,6 +14,7 @@ import { readSegments } from './segments.js'
  */
 export async function withGateway (work) {
   const shared = new Map()
+  const tablePaths = []
   let storeFault
 
   async function * readStored (file, start, end) {
@@ -30,19 +34,31 @@ export async function withGateway (work) {
     pipeline(item.read(start, end), response.writeHead(status, headers)).catch(() => response.destroy())
   })
   await once(server.listen(0, '127.0.0.1'), 'listening')
+  const { port } = server.address()
 
   function share (size, read) {
-    const path = `/${randomUUID()}`
-    shared.set(path, { size, read })
-    return `http://127.0.0.1:${server.address().port}${path}`
+    const secret = `/${randomUUID()}`
+    shared.set(secret, { size, read })
+    return `http://127.0.0.1:${port}${secret}`
+  }
+
+  // A colour table holds no media, and FFmpeg reads one only from a file.
+  async function pathOfColorTable (text) {
+    if (!server.listening) throw new Error('The gateway has closed')
+    const file = path.join(tmpdir(), `sotto-${randomUUID()}.cube`)
+    const written = writeFile(file, text, { flag: 'wx' }).then(() => file)
+    tablePaths.push(written)
+    return written
   }
 
   return work({
     urlOfFile: (file) => share(file.size, (start, end) => readStored(file, start, end)),
-    urlOfBytes: (bytes) => share(bytes.length, (start, end) => [bytes.subarray(start, end)])
-  }).finally(() => {
+    urlOfBytes: (bytes) => share(bytes.length, (start, end) => [bytes.subarray(start, end)]),
+    pathOfColorTable
+  }).finally(async () => {
     server.close()
     server.closeAllConnections()
+    await Promise.allSettled(tablePaths.map((written) => written.then(rm)))
     // FFmpeg takes a broken read for the end of its input, and would hold the last frame.
     if (storeFault) throw storeFault
   })

@@ -1,26 +1,60 @@
 import {
-  BufferSource, BufferTarget, EncodedAudioPacketSource, EncodedPacketSink, EncodedVideoPacketSource, Input, MP4, Mp4OutputFormat, Output
+  BufferSource, BufferTarget, CustomSource, EncodedAudioPacketSource, EncodedPacketSink, EncodedVideoPacketSource,
+  Input, MP4, Mp4OutputFormat, Output
 } from 'mediabunny'
+import { setImmediate } from 'node:timers/promises'
+import { readFileBytes } from './store.js'
 
-/** The first track of an MP4 in memory: its `codec`, decoder `config` and `packets` in decode order. */
-export async function readTrack (bytes) {
-  const [track] = await new Input({ source: new BufferSource(bytes), formats: [MP4] }).getTracks()
-  const packets = []
-  if (!track) return { packets }
-  for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet)
-  return { config: await track.getDecoderConfig(), packets }
+const PACKETS_PER_TURN = 500
+
+async function collect (packets) {
+  const collected = []
+  for await (const packet of packets) {
+    if (collected.push(packet) % PACKETS_PER_TURN === 0) await setImmediate()
+  }
+  return collected
+}
+
+/** The only track of an MP4 in memory: its decoder `config`, and its `packets` in decode order with the first at `firstSec`. */
+export async function readTrack (bytes, firstSec = 0) {
+  const [track] = bytes.length ? await new Input({ source: new BufferSource(bytes), formats: [MP4] }).getTracks() : []
+  const packets = track ? await collect(new EncodedPacketSink(track).packets()) : []
+  return {
+    config: packets.length ? await track.getDecoderConfig() : null,
+    packets: packets.map((packet) => packet.clone({ timestamp: packet.timestamp - packets[0].timestamp + firstSec }))
+  }
+}
+
+/** A stored MP4's picture: its decoder `config`, and `readGop(sec)` for the packets of the GOP that holds a time. */
+export async function openStoredVideo (file) {
+  const read = (start, end) => readFileBytes(file, start, end)
+  const source = new CustomSource({ getSize: () => file.size, read, prefetchProfile: 'fileSystem' })
+  const track = await new Input({ source, formats: [MP4] }).getPrimaryVideoTrack()
+  const sink = new EncodedPacketSink(track)
+
+  async function readGop (sec) {
+    const keyframe = await sink.getKeyPacket(sec)
+    return collect(sink.packets(keyframe, await sink.getNextKeyPacket(keyframe) ?? undefined))
+  }
+  return { config: await track.getDecoderConfig(), readGop }
+}
+
+async function feed (source, { config, packets }) {
+  for (const [index, packet] of packets.entries()) {
+    if (index % PACKETS_PER_TURN === 0) await setImmediate()
+    await source.add(packet, { decoderConfig: config })
+  }
 }
 
 /** An MP4 of an H.264 and an AAC track, either optional, with its index first and no tags. */
 export async function writeMp4 ({ video, audio }) {
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target: new BufferTarget() })
   const [videoSource, audioSource] = [new EncodedVideoPacketSource('avc'), new EncodedAudioPacketSource('aac')]
-  if (video) output.addVideoTrack(videoSource, { frameRate: video.frameRate })
+  if (video) output.addVideoTrack(videoSource, { frameRate: video.frameRate, rotation: video.rotation })
   if (audio) output.addAudioTrack(audioSource)
   await output.start()
-  for (const [track, source] of [[video, videoSource], [audio, audioSource]]) {
-    for (const packet of track?.packets ?? []) await source.add(packet, { decoderConfig: track.config })
-  }
+  if (video) await feed(videoSource, video)
+  if (audio) await feed(audioSource, audio)
   await output.finalize()
   return Buffer.from(output.target.buffer)
 }

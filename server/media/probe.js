@@ -1,17 +1,22 @@
 import { assertWithin, MEDIA_LIMITS, Refusal } from '@sotto/core/limits'
+import { sum } from '@sotto/core/numbers'
 import { FfmpegError, ffprobe, inputArgs } from './ffmpeg.js'
+import { isHdr, toneTableFor } from './toneMap.js'
 
 export const UNREADABLE = 'This file is damaged, or isn’t a video, photo or sound that Sotto can open'
+export const NO_PICTURE = 'This file has no picture'
+export const NO_SOUND = 'This file has no sound'
 
 const CUT_SHORT = 'This file is incomplete: its end is missing'
 const ENDS_EARLY = /partial file|File ended prematurely/
+const FORGIVEN_SEC = 0.1
 
 const FIELDS = [
-  'stream=index,codec_type,codec_name,profile,time_base,start_time,nb_frames,channels,width,height,sample_aspect_ratio,' +
+  'stream=index,codec_type,codec_name,profile,time_base,start_time,sample_fmt,channels,width,height,sample_aspect_ratio,' +
     'pix_fmt,color_range,color_space,color_transfer,color_primaries',
-  'stream_disposition=attached_pic,default',
+  'stream_disposition=attached_pic',
   'stream_side_data=displaymatrix',
-  'stream_tags=alpha_mode',
+  'format=duration',
   'packet=stream_index,pts,dts,duration,flags'
 ].join(':')
 
@@ -20,18 +25,37 @@ function ratioOf (text = '') {
   return over / under || 1
 }
 
+const isHidden = (packet) => packet.flags.includes('D')
+
 /** A stream with its packets' times in seconds, in the order shown. An edit list hides some of them. */
 function trackOf (stream, allPackets) {
   const tick = ratioOf(stream.time_base)
   const packets = allPackets.filter((packet) => packet.stream_index === stream.index)
     .map(({ pts, dts, duration = 0, flags }) => ({ sec: (pts ?? dts) * tick, lengthSec: duration * tick, flags }))
+    .filter((packet) => Number.isFinite(packet.sec))
     .sort((one, other) => one.sec - other.sec)
-  return { stream, packets, shown: packets.filter((packet) => !packet.flags.includes('D')) }
+  return { stream, packets, shown: packets.filter((packet) => !isHidden(packet)) }
 }
 
 function endOf ({ shown }) {
   const last = shown.at(-1)
   return last.sec + (last.lengthSec || (last.sec - shown[0].sec) / Math.max(1, shown.length - 1))
+}
+
+const describe = (track, startSec) => ({
+  index: track.stream.index,
+  codec: track.stream.codec_name,
+  profile: track.stream.profile,
+  startSec,
+  lengthSec: endOf(track) - startSec,
+  firstPacketSec: track.packets[0].sec,
+  hiddenSec: sum(track.packets.filter(isHidden).map((packet) => packet.lengthSec))
+})
+
+function keyframesOf ({ stream, packets }) {
+  const secs = packets.filter((packet) => packet.flags.includes('K')).map((packet) => packet.sec)
+  // Old x264 wrote 4:4:4 with a flaw that the decoder corrects only if it has seen the first frame.
+  return stream.profile?.startsWith('High 4:4:4') ? secs.slice(0, 1) : secs
 }
 
 /** How to stand a picture upright: swap its axes, then mirror it across and down. */
@@ -42,52 +66,55 @@ function turnOf (stream) {
   return { swaps, mirrorsX: (swaps ? c : a) < 0, mirrorsY: (swaps ? b : d) < 0 }
 }
 
-function videoOf (track) {
-  const { stream, packets, shown } = track
-  if (!stream.width || !stream.pix_fmt) throw new Refusal(UNREADABLE)
+async function videoOf (track, gateway) {
+  const { stream } = track
   assertWithin(MEDIA_LIMITS.videoSide, Math.max(stream.width, stream.height))
+  if (!stream.width || !stream.pix_fmt) throw new Refusal(UNREADABLE)
   const turn = turnOf(stream)
-  const sides = [Math.max(1, Math.round(stream.width * ratioOf(stream.sample_aspect_ratio))), stream.height]
+  const stretch = ratioOf(stream.sample_aspect_ratio)
+  const sides = [Math.max(1, Math.round(stream.width * stretch)), stream.height]
   const [width, height] = turn.swaps ? sides.reverse() : sides
+  const color = { range: stream.color_range, matrix: stream.color_space, transfer: stream.color_transfer, primaries: stream.color_primaries }
   return {
-    index: stream.index,
-    codec: stream.codec_name,
-    pixelFormat: stream.pix_fmt,
-    color: { range: stream.color_range, matrix: stream.color_space, transfer: stream.color_transfer, primaries: stream.color_primaries },
+    ...describe(track, track.shown[0].sec),
     width,
     height,
     turn,
-    startSec: shown[0].sec,
-    endSec: endOf(track),
-    keyframeSecs: packets.filter((packet) => packet.flags.includes('K')).map((packet) => packet.sec)
+    color,
+    hasSquarePixels: stretch === 1,
+    keyframeSecs: keyframesOf(track),
+    toneTablePath: isHdr({ color }) ? await gateway.pathOfColorTable(await toneTableFor({ color })) : null
   }
 }
 
-function audioOf (track) {
-  const { stream, shown } = track
-  const startSec = Math.max(0, Number(stream.start_time ?? shown[0].sec))
-  return { index: stream.index, codec: stream.codec_name, profile: stream.profile, channels: stream.channels, startSec, endSec: endOf(track) }
-}
+const audioOf = (track) => ({ ...describe(track, Math.max(0, Number(track.stream.start_time ?? 0))), channels: track.stream.channels })
 
 export function refuseUnreadable (error) {
   throw error instanceof FfmpegError ? new Refusal(UNREADABLE, { cause: error }) : error
 }
 
-/**
- * A file's main `video` and `audio` track, either of which may be missing. Times come from reading
- * every packet, because headers leave lengths out or get them wrong.
- */
-export async function probe (url, signal) {
+async function readTracks (url, signal) {
   const { bytes, log } = await ffprobe(['-of', 'json=c=1', '-show_entries', FIELDS, ...inputArgs(url)], { signal }).catch(refuseUnreadable)
-  if (ENDS_EARLY.test(log)) throw new Refusal(CUT_SHORT)
-  const { streams = [], packets = [] } = JSON.parse(bytes)
-  const tracksOf = (type) => streams
-    .filter((stream) => stream.codec_type === type && stream.codec_name && !stream.disposition.attached_pic)
+  const { format, streams = [], packets = [] } = JSON.parse(bytes)
+  const tracks = streams.filter((stream) => stream.codec_name && !stream.disposition.attached_pic)
     .map((stream) => trackOf(stream, packets))
     .filter((track) => track.shown.length)
+  // A browser's recording may stop mid-packet too, but its header promises no length.
+  if (ENDS_EARLY.test(log) && tracks.every((track) => endOf(track) < format.duration - FORGIVEN_SEC)) throw new Refusal(CUT_SHORT)
+  return tracks
+}
+
+/**
+ * A stored file's main `video` and `audio` track, either of which may be missing, each with the `url`
+ * to read it from. Times come from reading every packet, because headers leave lengths out or get them wrong.
+ */
+export async function probe (file, gateway, signal) {
+  const url = gateway.urlOfFile(file)
+  const tracks = await readTracks(url, signal)
   // A motion photo's larger track is a few stills; the one with the most frames is the movie.
-  const [video] = tracksOf('video').sort((one, other) => other.shown.length - one.shown.length)
-  const [audio] = tracksOf('audio')
+  const [video] = tracks.filter(({ stream }) => stream.codec_type === 'video').sort((one, other) => other.shown.length - one.shown.length)
+  // A track that FFmpeg can name but not decode, such as an iPhone's spatial audio, has no sample format.
+  const audio = tracks.filter(({ stream }) => stream.sample_fmt && stream.channels).map(audioOf).find((track) => track.lengthSec > 0)
   if (!video && !audio) throw new Refusal(UNREADABLE)
-  return { video: video && videoOf(video), audio: audio && audioOf(audio) }
+  return { video: video && { ...await videoOf(video, gateway), url }, audio: audio && { ...audio, url } }
 }

@@ -3,7 +3,7 @@ import { panesOf } from '@sotto/core/edit/layout'
 import { musicIdOf, partsOf, sourceIdOf } from '@sotto/core/edit/sources'
 import { Refusal } from '@sotto/core/limits'
 import { imageOf, openImage } from '../media/images.js'
-import { probe } from '../media/probe.js'
+import { NO_PICTURE, NO_SOUND, probe } from '../media/probe.js'
 import { readFileBytes } from '../media/store.js'
 import { blaming } from './blame.js'
 import { backgroundPixels, overlayPixels } from './stills.js'
@@ -13,17 +13,15 @@ const OVERRUN_MS = 250
 
 const STILL = { isStill: true, index: 0, color: { range: 'pc' }, turn: {} }
 
-export const lengthMsOf = ({ startSec, endSec }) => (endSec - startSec) * 1000
-
 function checkPicture ({ video, image }, { outMs }) {
-  if (!video && !image) throw new Refusal('This file has no picture')
-  if (video && outMs > lengthMsOf(video) + OVERRUN_MS + 0.5) {
-    throw new Refusal(`It is trimmed past the end of its video, which lasts ${(lengthMsOf(video) / 1000).toFixed(1)} seconds`)
+  if (!video && !image) throw new Refusal(NO_PICTURE)
+  if (video && outMs > video.lengthSec * 1000 + OVERRUN_MS + 0.5) {
+    throw new Refusal(`It is trimmed past the end of its video, which lasts ${video.lengthSec.toFixed(1)} seconds`)
   }
 }
 
 function checkSound ({ audio }) {
-  if (!audio) throw new Refusal('This file has no sound')
+  if (!audio) throw new Refusal(NO_SOUND)
 }
 
 const usesOf = (edit) => [
@@ -36,9 +34,9 @@ const usesOf = (edit) => [
 
 async function openFile (file, { gateway, signal }) {
   if (file.kind === 'image') return { image: await openImage(await readFileBytes(file)) }
-  const url = gateway.urlOfFile(file)
-  const { video, audio } = await probe(url, signal)
-  return { video: video && { ...video, url }, audio: audio && { ...audio, url } }
+  const { video, audio } = await probe(file, gateway, signal)
+  // Only a post's own file is known to come from this render, and so to be safe to copy from.
+  return { video: video && { ...video, isVibe: file.attachedType === 'post' }, audio }
 }
 
 /** Each source's `video`, `audio` or `image` by id, once every use of it is known to be possible. */

@@ -1,13 +1,13 @@
 import { FPS, FRAME } from '@sotto/core/edit/format'
-import { sceneAt } from '@sotto/core/edit/scene'
-import { AS_BT709, AS_RGB, conformPicture } from '../../media/conform.js'
+import { AS_BT709, AS_RGB } from '../../media/conform.js'
 import { H264 } from '../../media/encoders.js'
 import { PIPED_MP4 } from '../../media/ffmpeg.js'
-import { openStill } from './clip.js'
+import { drawStill } from './clip.js'
 import { timedGradeFilters } from './color.js'
-import { byRuns, createGraph, enabledFor, perFrame, RENUMBER, runsOf } from './graph.js'
+import { byRuns, enabledFor, perFrame, RENUMBER, runsOf } from './frames.js'
+import { createGraph } from './graph.js'
 import { drawLayers } from './layers.js'
-import { lengthOf } from './plan.js'
+import { lengthOf, scenesOf } from './plan.js'
 
 function cameraFilters (cameras) {
   const each = (valueOf) => `'${perFrame('on', cameras.map(valueOf))}'`
@@ -25,23 +25,26 @@ function addOverlays ({ graph, assets }, stream, scenes) {
   return [...assets.overlays].reduce((under, [overlay, image]) => {
     const shows = scenes.map((scene) => scene.overlays.includes(overlay))
     if (!shows.includes(true)) return under
-    const picture = graph.pipe(openStill(graph, image), conformPicture(image, image))
-    return graph.pipe([under, picture], [`overlay=${image.x}:${image.y}:${enabledFor(shows)}`])
+    return graph.pipe([under, drawStill(graph, image)], [`overlay=${image.x}:${image.y}:${enabledFor(shows)}`])
   }, stream)
 }
 
 function drawingArgs (span, edit, assets, lastFilters) {
   const context = { graph: createGraph(), edit, assets }
   const { graph } = context
-  const scenes = Array.from({ length: lengthOf(span) }, (_, step) => sceneAt(edit, span.startFrame + step))
+  const scenes = scenesOf(edit, span)
   const moved = moveCamera(context, drawLayers(context, span.slot, scenes), scenes)
   const graded = graph.pipe(moved, timedGradeFilters(scenes.map((scene) => scene.grade)))
-  return [...graph.argsFor(graph.pipe(addOverlays(context, graded, scenes), lastFilters)), '-frames:v', scenes.length]
+  const finished = graph.pipe(addOverlays(context, graded, scenes), lastFilters)
+  return ['-filter_complex_threads', 1, ...graph.argsFor(finished), '-frames:v', scenes.length, '-r', FPS]
 }
+
+/** GOPs of about a second, all alike, so that no keyframe is spent on a few last frames. */
+const gopLength = (frames) => Math.ceil(frames / Math.max(1, Math.round(frames / FPS)))
 
 /** FFmpeg's arguments for a span of the finished picture, as H.264. */
 export const spanArgs = (span, edit, assets) =>
-  [...drawingArgs(span, edit, assets, [AS_BT709]), '-r', FPS, '-threads', 1, ...H264, ...PIPED_MP4]
+  [...drawingArgs(span, edit, assets, [AS_BT709]), '-threads', 1, ...H264, '-g', gopLength(lengthOf(span)), ...PIPED_MP4]
 
 /** The same for a one-frame span, as RGB. */
 export const coverArgs = (span, edit, assets) => [...drawingArgs(span, edit, assets, [AS_RGB]), '-f', 'rawvideo', 'pipe:1']

@@ -1,9 +1,7 @@
 import { FPS } from '@sotto/core/edit/format'
 import { gradeYuv, NEUTRAL } from '@sotto/core/edit/grade'
-import { BY_TIME, enabledFor, perFrame } from './graph.js'
-
-// Limited range: each plane's level for a value of zero, and for one more.
-const PLANES = [{ name: 'y', zero: 16, span: 219 }, { name: 'u', zero: 128, span: 224 }, { name: 'v', zero: 128, span: 224 }]
+import { PLANES } from '../../media/toneMap.js'
+import { BY_TIME, enabledFor, perFrame } from './frames.js'
 
 /** Once its hue is turned, a grade is a straight line on each plane. */
 function tablesOf (grade) {

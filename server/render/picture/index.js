@@ -1,9 +1,11 @@
 import { FPS, FRAME, frameShownAt } from '@sotto/core/edit/format'
-import { frameCountOf, slotAt } from '@sotto/core/edit/timeline'
+import { sourceIdOf } from '@sotto/core/edit/sources'
+import { slotAt } from '@sotto/core/edit/timeline'
 import { Refusal } from '@sotto/core/limits'
+import { sum } from '@sotto/core/numbers'
 import { ffmpeg } from '../../media/ffmpeg.js'
 import { thumbnailJpeg } from '../../media/images.js'
-import { readTrack } from '../../media/mp4.js'
+import { openStoredVideo, readTrack } from '../../media/mp4.js'
 import { refuseUnreadable, UNREADABLE } from '../../media/probe.js'
 import { preparePictures } from '../assets.js'
 import { blaming } from '../blame.js'
@@ -13,18 +15,51 @@ import { lengthOf, planSpans } from './plan.js'
 
 const forClipOf = ({ slot }, work) => blaming({ role: 'clip', index: slot.index }, () => work().catch(refuseUnreadable))
 
-/** Packets that begin with a keyframe, moved to start at a frame of the Vibe. */
-const placed = (packets, startFrame) => packets.map((packet) => packet.clone({
+function encodeSpans (spans, assets, { edit, signal, onCore, onProgress }) {
+  let framesDone = 0
+  return Promise.all(spans.map((span) => forClipOf(span, async () => {
+    const { bytes } = await onCore(() => ffmpeg(spanArgs(span, edit, assets), { signal }))
+    const track = await readTrack(bytes)
+    if (track.packets.length !== lengthOf(span)) throw new Refusal(UNREADABLE)
+    framesDone += lengthOf(span)
+    onProgress(framesDone / sum(spans.map(lengthOf)))
+    return { ...span, ...track }
+  })))
+}
+
+async function copySpans (spans, { sources, signal }) {
+  const vibes = new Map()
+  const copied = []
+  for (const span of spans) {
+    signal.throwIfAborted()
+    const id = sourceIdOf(span.slot.clip)
+    if (!vibes.has(id)) vibes.set(id, await openStoredVideo(sources.get(id)))
+    const { config, readGop } = vibes.get(id)
+    copied.push({ ...span, config, packets: await readGop((span.copyFrom + 0.5) / FPS) })
+  }
+  return copied
+}
+
+const placedPackets = ({ packets, startFrame }) => packets.map((packet) => packet.clone({
   timestamp: (startFrame + Math.round((packet.timestamp - packets[0].timestamp) * FPS)) / FPS,
   duration: 1 / FPS
 }))
 
-const encodeSpan = (span, assets, { edit, signal, onCore }) => forClipOf(span, async () => {
-  const { bytes } = await onCore(() => ffmpeg(spanArgs(span, edit, assets), { signal }))
-  const track = await readTrack(bytes)
-  if (track.packets.length !== lengthOf(span)) throw new Refusal(UNREADABLE)
-  return track
-})
+const withoutCopying = (assets) =>
+  ({ ...assets, pictures: new Map([...assets.pictures].map(([id, picture]) => [id, { ...picture, isVibe: false }])) })
+
+async function renderVideo (assets, job) {
+  const { copies, encodes } = planSpans(job.edit, assets.pictures, CORES)
+  const spans = (await Promise.all([encodeSpans(encodes, assets, job), copySpans(copies, job)]))
+    .flat().sort((one, other) => one.startFrame - other.startFrame)
+  const [{ config }] = spans
+  if (spans.every((span) => Buffer.compare(span.config.description, config.description) === 0)) {
+    return { config, frameRate: FPS, packets: spans.flatMap(placedPackets) }
+  }
+  // A Vibe from an older encoder has other headers, and one track can have only one set.
+  if (copies.length) return renderVideo(withoutCopying(assets), job)
+  throw new Error('The encoder gave spans with different headers')
+}
 
 function renderCover (assets, { edit, signal, onCore }) {
   const slot = slotAt(edit.clips, edit.coverMs)
@@ -35,19 +70,6 @@ function renderCover (assets, { edit, signal, onCore }) {
     if (!bytes.length) throw new Refusal(UNREADABLE)
     return thumbnailJpeg({ input: bytes, raw: { ...FRAME, channels: 3 } })
   })
-}
-
-async function renderVideo (assets, job) {
-  const spans = planSpans(job.edit, CORES)
-  const tracks = new Map()
-  let framesDone = 0
-  await Promise.all(spans.toSorted((one, other) => lengthOf(other) - lengthOf(one)).map(async (span) => {
-    tracks.set(span, await encodeSpan(span, assets, job))
-    framesDone += lengthOf(span)
-    job.onProgress(framesDone / frameCountOf(job.edit.clips))
-  }))
-  const packets = spans.flatMap((span) => placed(tracks.get(span).packets, span.startFrame))
-  return { config: tracks.get(spans[0]).config, frameRate: FPS, packets }
 }
 
 export async function renderPicture (media, job) {

@@ -1,6 +1,6 @@
 import { FRAME } from '@sotto/core/edit/format'
 import { drawClip } from './clip.js'
-import { byRuns, runsOf } from './graph.js'
+import { byRuns, runsOf } from './frames.js'
 
 const even = (value) => 2 * Math.round(value / 2)
 

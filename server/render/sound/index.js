@@ -2,22 +2,23 @@ import { durationOf } from '@sotto/core/edit/timeline'
 import { ffmpeg } from '../../media/ffmpeg.js'
 import { refuseUnreadable } from '../../media/probe.js'
 import { blaming } from '../blame.js'
-import { readArgs, samplesIn } from './args.js'
+import { readArgs } from './args.js'
 import { master } from './master.js'
 import { addToMix } from './mixdown.js'
 import { planSounds } from './plan.js'
+import { msAt, samplesIn, stereoOf } from './samples.js'
 
 async function play (mix, sound, signal) {
   const end = samplesIn(sound.endMs)
   let at = samplesIn(sound.startMs)
   for (const read of sound.reads) {
-    const { bytes } = await ffmpeg(readArgs(sound, read), { signal }).catch(refuseUnreadable)
-    const samples = new Float32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4)
+    const stereo = stereoOf((await ffmpeg(readArgs(sound, read), { signal }).catch(refuseUnreadable)).bytes)
     do {
-      const until = Math.min(at + samples.length / 2, end)
-      await addToMix(mix, sound, samples, at, until)
+      const until = Math.min(at + stereo.length / 2, end)
+      // A track that runs out early fades there, as it would at a cut.
+      await addToMix(mix, sound.loops ? sound : { ...sound, endMs: msAt(until) }, stereo, at, until)
       at = until
-    } while (read.repeats && samples.length && at < end)
+    } while (read.repeats && stereo.length && at < end)
   }
 }
 

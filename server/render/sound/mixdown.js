@@ -1,28 +1,23 @@
-import { SAMPLE_RATE } from '@sotto/core/edit/format'
 import { gainAt } from '@sotto/core/edit/mix'
-import { setImmediate } from 'node:timers/promises'
+import { forEachBlock, msAt, samplesIn } from './samples.js'
 
-// The gain is sampled every half millisecond, with straight lines between.
-const GAIN_STEP = SAMPLE_RATE / 2000
-const SAMPLES_PER_TURN = 5 * SAMPLE_RATE
+// The gain is sampled this often, with straight lines between.
+const GAIN_STEP = samplesIn(1)
 
-function addStretch (mix, sound, samples, offset, start, end) {
-  const gainOf = (sample) => gainAt(sound, sample * 1000 / SAMPLE_RATE)
-  let gain = gainOf(start)
-  for (let from = start; from < end; from += GAIN_STEP) {
-    const to = Math.min(from + GAIN_STEP, end)
-    const slope = (gainOf(to) - gain) / (to - from)
+/** Adds `stereo` to the mix from sample `start` up to `end`, at the sound's gain. */
+export function addToMix (mix, sound, stereo, start, end) {
+  let gainSoFar = gainAt(sound, msAt(start))
+  return forEachBlock(start, end, GAIN_STEP, (from, to) => {
+    let gain = gainSoFar
+    gainSoFar = gainAt(sound, msAt(to))
+    const slope = (gainSoFar - gain) / (to - from)
     for (let at = from; at < to; at++, gain += slope) {
-      mix[2 * at] += gain * (samples[2 * (at - offset)] || 0)
-      mix[2 * at + 1] += gain * (samples[2 * (at - offset) + 1] || 0)
+      const left = stereo[2 * (at - start)]
+      const right = stereo[2 * (at - start) + 1]
+      // A float WAV can hold values that are not numbers, and one would spread through the whole mix.
+      if (!Number.isFinite(left + right)) continue
+      mix[2 * at] += gain * left
+      mix[2 * at + 1] += gain * right
     }
-  }
-}
-
-/** Adds stereo `samples` to the mix from sample `start` up to `end`, at the sound's gain, leaving the event loop free. */
-export async function addToMix (mix, sound, samples, start, end) {
-  for (let from = start; from < end; from += SAMPLES_PER_TURN) {
-    addStretch(mix, sound, samples, start, from, Math.min(from + SAMPLES_PER_TURN, end))
-    await setImmediate()
-  }
+  })
 }

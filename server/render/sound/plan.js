@@ -1,23 +1,25 @@
 import { soundsOf } from '@sotto/core/edit/mix'
-import { lengthMsOf } from '../assets.js'
 
 /** Music that outlasts its track goes on from the track's start. */
-function loopedReads (sound, track) {
-  const trackMs = lengthMsOf(track)
-  const inMs = sound.inMs % trackMs
-  const neededMs = sound.endMs - sound.startMs
-  const first = { fromSec: track.startSec + inMs / 1000, lengthMs: neededMs }
-  return inMs + neededMs < trackMs ? [first] : [first, { fromSec: track.startSec, lengthMs: neededMs, repeats: true }]
+function loopedReads (inSec, neededSec, { lengthSec: trackSec }) {
+  const fromSec = inSec % trackSec
+  const restSec = trackSec - fromSec
+  if (neededSec <= restSec) return [{ fromSec, lengthSec: neededSec }]
+  const again = { fromSec: 0, lengthSec: Math.min(trackSec, neededSec), repeats: true }
+  return fromSec ? [{ fromSec, lengthSec: restSec }, again] : [again]
 }
 
 /** Each audible sound with its `track` and its `reads`: stretches of the track that play back to back. */
 export function planSounds (edit, media) {
-  return soundsOf(edit, (id) => lengthMsOf(media.get(id).audio)).flatMap((sound) => {
+  return soundsOf(edit, (id) => media.get(id).audio.lengthSec * 1000).flatMap((sound) => {
     const { audio: track, video } = media.get(sound.sourceId)
     if (!track) return []
-    if (sound.loops) return { ...sound, track, reads: loopedReads(sound, track) }
+    const [inSec, lengthSec] = [sound.inMs / 1000, (sound.endMs - sound.startMs) * sound.speed / 1000]
+    if (sound.loops) return { ...sound, track, reads: loopedReads(inSec, lengthSec, track) }
+    if (sound.role === 'take') return { ...sound, track, reads: [{ fromSec: inSec, lengthSec }] }
     // A clip's time runs from its first frame, which need not be when its sound starts.
-    const fromSec = (sound.role === 'take' ? track : video).startSec + sound.inMs / 1000
-    return fromSec < track.endSec ? { ...sound, track, reads: [{ fromSec, lengthMs: sound.endMs - sound.startMs }] } : []
+    const fromSec = video.startSec + inSec
+    const isHeard = fromSec < track.startSec + track.lengthSec && fromSec + lengthSec > track.startSec
+    return isHeard ? { ...sound, track, followsPicture: true, reads: [{ fromSec, lengthSec }] } : []
   })
 }

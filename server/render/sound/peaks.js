@@ -1,0 +1,63 @@
+import { gainOfDb } from '@sotto/core/edit/mix'
+import { forEachBlock, samplesIn } from './samples.js'
+
+const BLOCK = samplesIn(1)
+const ATTACK_PER_BLOCK = gainOfDb(1.5)
+const RELEASE_PER_BLOCK = gainOfDb(0.1)
+
+// Peaks fall between samples, so the wave is also read at three points in each gap, by a windowed sinc.
+const REACH = 16
+const KERNELS = [0.25, 0.5, 0.75].map((offset) => Float64Array.from({ length: 2 * REACH }, (_, tap) => {
+  const angle = Math.PI * (tap - REACH + 1 - offset)
+  return Math.sin(angle) / angle * (1 + Math.cos(angle / REACH)) / 2
+}))
+
+function peakAfter (stereo, at) {
+  let peak = 0
+  for (const kernel of KERNELS) {
+    let value = 0
+    for (let tap = 0, from = at - 2 * (REACH - 1); tap < kernel.length; tap++, from += 2) {
+      if (from >= 0 && from < stereo.length) value += kernel[tap] * stereo[from]
+    }
+    peak = Math.max(peak, Math.abs(value))
+  }
+  return peak
+}
+
+const isCrest = (stereo, at) => !(Math.abs(stereo[at - 2]) > Math.abs(stereo[at]) || Math.abs(stereo[at + 2]) > Math.abs(stereo[at]))
+
+/** Each block's true peak, or zero where the block stays far under `level`. */
+async function peaksNear (stereo, level) {
+  const peaks = new Float32Array(Math.ceil(stereo.length / 2 / BLOCK))
+  await forEachBlock(0, stereo.length / 2, BLOCK, (from, to, block) => {
+    for (let at = 2 * from; at < 2 * to; at++) {
+      const height = Math.abs(stereo[at])
+      if (height > level / 2 && isCrest(stereo, at)) peaks[block] = Math.max(peaks[block], height, peakAfter(stereo, at - 2), peakAfter(stereo, at))
+    }
+  })
+  return peaks
+}
+
+/** How many dB the true peak is over a ceiling; zero if it is not. */
+export async function excessDb (stereo, ceilingDb) {
+  const ceiling = gainOfDb(ceilingDb)
+  const peaks = await peaksNear(stereo, ceiling)
+  return 20 * Math.log10(peaks.reduce((highest, peak) => Math.max(highest, peak), ceiling) / ceiling)
+}
+
+/** Applies a gain in place, easing it down around any true peak that would pass the ceiling. */
+export async function amplifyUnder (stereo, gainDb, ceilingDb) {
+  const [gain, ceiling] = [gainDb, ceilingDb].map(gainOfDb)
+  const peaks = await peaksNear(stereo, ceiling / gain)
+  const edges = new Float32Array(peaks.length + 1).map((_, edge) => Math.min(gain, ceiling / Math.max(peaks[edge - 1] ?? 0, peaks[edge] ?? 0)))
+  for (let edge = peaks.length - 1; edge >= 0; edge--) edges[edge] = Math.min(edges[edge], edges[edge + 1] * ATTACK_PER_BLOCK)
+  for (let edge = 1; edge < edges.length; edge++) edges[edge] = Math.min(edges[edge], edges[edge - 1] * RELEASE_PER_BLOCK)
+
+  await forEachBlock(0, stereo.length / 2, BLOCK, (from, to, block) => {
+    const slope = (edges[block + 1] - edges[block]) / BLOCK
+    for (let at = from, eased = edges[block]; at < to; at++, eased += slope) {
+      stereo[2 * at] *= eased
+      stereo[2 * at + 1] *= eased
+    }
+  })
+}

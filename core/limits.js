@@ -45,8 +45,7 @@ export const TEXT_LIMITS = {
   roomDescription: { min: 0, max: 500, message: 'A description can have up to 500 characters' },
   groupName: { min: 1, max: 50, message: 'A group name has 1 to 50 characters' },
   message: { min: 0, max: 4000, message: 'A message can have up to 4,000 characters' },
-  fileName: { min: 0, max: 255, message: 'A file name can have up to 255 characters' },
-  report: { min: 0, max: 1000, message: 'A report can have up to 1,000 characters' }
+  fileName: { min: 0, max: 255, message: 'A file name can have up to 255 characters' }
 }
 
 /** Something the user asked for that a rule forbids. Its message is fit to show. */

@@ -1,13 +1,20 @@
+import { existsSync } from 'node:fs'
 import { userInfo } from 'node:os'
 import pg from 'pg'
+import { explainDatabaseError } from '../server/db/explainError.js'
 
-const serverUrl = () => process.env.DATABASE_URL ??
-  `postgres://${encodeURIComponent(process.env.PGUSER ?? userInfo().username)}@localhost/postgres`
+// Like psql, prefer the local socket: a stock PostgreSQL asks no password there.
+function localServerUrl () {
+  const { PGUSER = userInfo().username, PGPORT = 5432, PGHOST } = process.env
+  const host = PGHOST ?? ['/var/run/postgresql', '/tmp'].find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`)) ?? 'localhost'
+  return `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(host)}:${PGPORT}/postgres`
+}
+
+const serverUrl = () => process.env.DATABASE_URL || localServerUrl()
 
 async function administer (statement, values) {
   const client = new pg.Client({ connectionString: serverUrl() })
-  await client.connect()
-  return client.query(statement, values).finally(() => client.end())
+  return client.connect().then(() => client.query(statement, values)).catch(explainDatabaseError).finally(() => client.end())
 }
 
 /** Creates a database, unless it exists, on the server at `DATABASE_URL` or the local one. Gives its address. */

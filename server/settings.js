@@ -19,12 +19,13 @@ const fileSetting = (name) => z.string().transform((file, context) => {
 const environmentSchema = z.object({
   DATABASE_URL: z.string(rule('DATABASE_URL', 'PostgreSQL’s address, such as postgres://user:password@host/sotto')).regex(/^postgres(ql)?:\/\//),
   ENCRYPTION_KEY: z.string(rule('ENCRYPTION_KEY', '64 hex digits, such as the output of "openssl rand -hex 32"')).regex(/^[0-9a-f]{64}$/i),
-  MEDIA_DIR: z.string().default('media'),
+  MEDIA_DIR: z.string().default('stored-media'),
   PORT: z.coerce.number(rule('PORT', 'a number from 0 to 65535')).int().min(0).max(65_535).default(4000),
   HOST: z.string().default('127.0.0.1'),
   TLS_CERT: fileSetting('TLS_CERT'),
   TLS_KEY: fileSetting('TLS_KEY'),
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  // "true" trusts private addresses only: trusting every hop would let a client name its own address.
+  TRUST_PROXY: z.union([z.stringbool().transform((isOn) => isOn && 'loopback,uniquelocal'), z.string()]).default(false),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: rule('SMTP_URL', 'an address such as smtps://user:password@host') }).optional(),
   OPERATOR_EMAIL: z.email(rule('OPERATOR_EMAIL', 'an e-mail address')).optional()
 })

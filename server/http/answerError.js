@@ -2,6 +2,7 @@ import { ApiError, invalid, tooLarge } from '../errors.js'
 
 function asApiError (error) {
   if (error instanceof ApiError) return error
+  if (error.code === 'ENOSPC') return new ApiError(507, 'no_space', 'The server is out of space. Try again later.')
   if (error.statusCode === 413) return tooLarge('That request is too large')
   if (error.statusCode < 500) return invalid('That request could not be read')
   return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.')
@@ -9,6 +10,6 @@ function asApiError (error) {
 
 export function answerError (error, request, reply) {
   const { status, code, message } = asApiError(error)
-  if (status === 500) request.server.services.log.error({ err: error, route: request.routeOptions.url }, 'request failed')
+  if (status >= 500) request.server.services.log.error({ err: error, route: request.routeOptions.url }, 'request failed')
   return reply.code(status).type('application/json').send({ code, message })
 }

@@ -7,6 +7,7 @@ import { loadModules } from '../loadModules.js'
 import { TUS_HEADERS } from '../media/uploads.js'
 import { answerError } from './answerError.js'
 import { authenticate, cookieSecretOf } from './authenticate.js'
+import { limitRates } from './rateLimits.js'
 import { SECURITY_HEADERS } from './securityHeaders.js'
 import { serveWebApp } from './webApp.js'
 
@@ -19,16 +20,19 @@ function readBodies (api) {
 }
 
 export async function buildApi (services) {
-  const api = Fastify({ forceCloseConnections: true, exposeHeadRoutes: false })
+  const { tls, trustProxy, encryptionKey, appOrigins } = services.settings
+  const api = Fastify({ https: tls, trustProxy, exposeHeadRoutes: false, frameworkErrors: answerError })
   api.decorate('services', services)
+  api.decorate('routeTable', [])
+  api.addHook('onRoute', ({ method, url }) => api.routeTable.push({ method, url }))
   api.decorateRequest('session', null)
   api.setErrorHandler(answerError)
   api.setNotFoundHandler(() => { throw notFound() })
 
   await api.register(helmet, SECURITY_HEADERS)
-  await api.register(cookie, { secret: cookieSecretOf(services.settings.encryptionKey) })
+  await api.register(cookie, { secret: cookieSecretOf(encryptionKey) })
   await api.register(cors, {
-    origin: services.settings.appOrigins,
+    origin: appOrigins,
     credentials: true,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: [...TUS_HEADERS, 'Content-Range'],
@@ -36,6 +40,7 @@ export async function buildApi (services) {
   })
 
   api.addHook('onRequest', authenticate)
+  await limitRates(api)
   readBodies(api)
 
   for (const [, route] of await loadModules(new URL('../controllers/', import.meta.url))) api.route(route)

@@ -9,30 +9,25 @@ import { start } from '../../server/start.js'
 
 const randomSuffix = () => randomBytes(4).toString('hex')
 
-/** A server with a worker, on a database and a media folder of its own. */
-export async function startTestServer ({ settings: overrides, ...handedIn } = {}) {
+/** A database, a key and a media folder for one test file. */
+export async function createTestStorage () {
   const database = `sotto_test_${randomSuffix()}`
-  const settings = {
-    databaseUrl: await ensureDatabase(database),
-    encryptionKey: randomBytes(32),
-    mediaDir: await mkdtemp(path.join(tmpdir(), 'sotto-media-')),
-    host: '127.0.0.1',
-    port: 0,
-    appOrigins: [],
-    ...overrides
-  }
-  const running = await start({ settings, log: pino({ level: 'error' }), ...handedIn })
+  const databaseUrl = await ensureDatabase(database)
+  const mediaDir = await mkdtemp(path.join(tmpdir(), 'sotto-media-'))
+  const remove = () => Promise.all([dropDatabase(database), rm(mediaDir, { recursive: true, force: true })])
+  return { databaseUrl, mediaDir, encryptionKey: randomBytes(32), remove }
+}
 
-  return {
-    ...running.services,
-    url: running.url,
-    api: running.api,
-    guest: apiClient(running.url),
-    member: (name = 'member') => signUp(running.url, `${name.toLowerCase()}_${randomSuffix()}`, name),
-    async stop () {
-      await running.stop()
-      await dropDatabase(database)
-      await rm(settings.mediaDir, { recursive: true, force: true })
-    }
-  }
+export const clientsOf = (url) => ({
+  url,
+  guest: apiClient(url),
+  member: (name = 'member') => signUp(url, `${name.toLowerCase()}_${randomSuffix()}`, name)
+})
+
+/** A server in this process, on storage of its own. */
+export async function startTestServer ({ settings: overrides, hasWorker, ...handedIn } = {}) {
+  const { remove, ...storage } = await createTestStorage()
+  const settings = { ...storage, host: '127.0.0.1', port: 0, appOrigins: [], ...overrides }
+  const { url, api, services, stop } = await start({ settings, log: pino({ level: 'error' }), ...handedIn }, { hasWorker })
+  return { ...services, ...clientsOf(url), api, stop: () => stop().then(remove) }
 }

@@ -1,0 +1,3 @@
+import { api } from './client'
+
+export const sendReport = (report) => api.post('/reports', report)

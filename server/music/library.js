@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 import sql from 'sql-template-tag'
-import { conflict } from '../errors.js'
 import { attach } from '../media/attachments.js'
+import { SetupError } from '../setupError.js'
 
 export const CATALOGUE_PATH = path.join(import.meta.dirname, 'bundled/catalogue.json')
 
@@ -38,6 +38,6 @@ export const installBundledTracks = ({ db, media }) => db.transaction(async (tx)
 
 export const addTrack = ({ db, media }, track) => db.transaction(async (tx) => {
   const [missing] = await claimMissing(tx, [track])
-  if (!missing) throw conflict(`The library already has a track called “${track.title}”`)
+  if (!missing) throw new SetupError(`Choose another title: the library already has “${track.title}”.`)
   await storeTrack({ tx, media }, track)
 })

@@ -1,5 +1,5 @@
 import { LOUDNESS } from '@sotto/core/edit/mix'
-import { invalid } from '../errors.js'
+import { SetupError } from '../setupError.js'
 import { encodeLoop, padToWholePackets } from './encodeLoop.js'
 import { bytesOf, measureLoudness, secondsOf } from './pcm.js'
 
@@ -12,7 +12,7 @@ const PEAKS_PER_SECOND = 20
 // Limiting takes loudness away and encoding adds peaks, so each pass corrects by what the last one measured.
 async function encodeLevelled (samples) {
   const source = await measureLoudness(bytesOf(samples))
-  if (source.lufs <= SILENT_LUFS) throw invalid('That file is silent')
+  if (source.lufs <= SILENT_LUFS) throw new SetupError('Choose a file that isn’t silent.')
   let gainDb = LOUDNESS.targetLufs - source.lufs
   let ceilingDb = LOUDNESS.truePeakDb - PEAK_MARGIN_DB
   for (let pass = 0; pass < PASSES; pass++) {
@@ -23,7 +23,7 @@ async function encodeLevelled (samples) {
     gainDb += LOUDNESS.targetLufs - lufs
     if (overshootDb >= 0) ceilingDb -= overshootDb + PEAK_MARGIN_DB
   }
-  throw invalid('That file’s peaks are too far above the rest of it to match the other tracks’ loudness')
+  throw new SetupError('Compress that file’s peaks first: they keep it from being as loud as the other tracks.')
 }
 
 function peaksOf (samples) {
@@ -39,7 +39,7 @@ function beatsOf (durationMs, { bpm, firstBeatMs = 0 }) {
   const beatMs = 60_000 / bpm
   // A beat on the last millisecond is the first beat of the next time round.
   const count = Math.ceil((durationMs - 1 - firstBeatMs) / beatMs)
-  if (count < 1) throw invalid('The first beat must come before the track ends')
+  if (count < 1) throw new SetupError('Put the first beat before the track’s end.')
   return Array.from({ length: count }, (_, beat) => Math.round(firstBeatMs + beat * beatMs))
 }
 

@@ -1,0 +1,14 @@
+import sql from 'sql-template-tag'
+import * as z from 'zod'
+import { canWriteInChat } from '../../access/chats.js'
+import { announce } from '../notices.js'
+
+export default {
+  event: 'typing',
+  body: z.object({ conversationId: z.guid() }),
+  async run ({ db, userId, body }) {
+    await db.rows(sql`
+      select ${announce({ event: 'typing', ...body, userId })} from conversations chat
+      where chat.id = ${body.conversationId} and ${canWriteInChat(userId)}`)
+  }
+}

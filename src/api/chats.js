@@ -1,0 +1,3 @@
+import { api } from './client'
+
+export const openDirectChat = (userId) => api.post('/conversations', { type: 'direct', memberIds: [userId] })

@@ -2,6 +2,7 @@ import { Logger, run } from 'graphile-worker'
 import { EventEmitter, once } from 'node:events'
 import { setTimeout } from 'node:timers/promises'
 import { loadModules } from '../loadModules.js'
+import { startHeartbeat } from './heartbeat.js'
 
 const RESTART_AFTER_MS = 1000
 
@@ -44,7 +45,7 @@ export async function startWorker (services) {
 
   async function keepRunning () {
     while (!stopping.signal.aborted) {
-      await runPool(services, taskList, stopRequested).catch((err) => services.log.warn({ err }, 'worker stopped'))
+      await runPool(services, taskList, stopRequested).catch((err) => services.log.error({ err }, 'worker stopped'))
       await Promise.race([stopRequested, setTimeout(RESTART_AFTER_MS, null, { ref: !stopping.signal.aborted })])
     }
   }

@@ -30,3 +30,7 @@ export function checkWordsSchema (phrase) {
   )
   return z.object(Object.fromEntries(CHECK_WORDS.map((position) => [`word${position}`, field(position)])))
 }
+
+export const profileSchema = z.object({ displayName: displayNameSchema, bio: boundedText(TEXT_LIMITS.bio) })
+
+export const findHandleSchema = z.object({ handle: typedHandleSchema })

@@ -43,6 +43,7 @@ export const TEXT_LIMITS = {
   circleName: { min: 1, max: 30, message: 'A circle name has 1 to 30 characters' },
   roomName: { min: 1, max: 50, message: 'A room name has 1 to 50 characters' },
   roomDescription: { min: 0, max: 500, message: 'A description can have up to 500 characters' },
+  search: { min: 0, max: 50, message: 'A search can have up to 50 characters' },
   groupName: { min: 1, max: 50, message: 'A group name has 1 to 50 characters' },
   message: { min: 0, max: 4000, message: 'A message can have up to 4,000 characters' },
   fileName: { min: 0, max: 255, message: 'A file name can have up to 255 characters' }

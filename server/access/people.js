@@ -24,3 +24,9 @@ export const friendIdsOf = (member) => sql`
 /** Whether the viewer may see a member at all: their profile, and anything they made. */
 export const canSeeMember = (viewer, member) => sql`(
   (select seen.deleted_at is null from users seen where seen.id = ${member}) and not ${isBlocked(viewer, member)})`
+
+/** The few members whom `canSeeMember` denies and who may still have likes or comments, to take out of a total. */
+export const hiddenMemberIds = (viewer) => sql`array(
+  select blocked_id from blocks where blocker_id = ${viewer}
+  union select blocker_id from blocks where blocked_id = ${viewer}
+  union select user_id from pending_purges)`

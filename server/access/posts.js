@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag'
 import { areFriends, canSeeMember, isBlocked } from './people.js'
-import { canCommentInRoom, canModerateRoom, canPostInRoom, canViewInRoom } from './rooms.js'
+import { canCommentInRoom, canModerateRoom, canPostInRoom, canViewInRoom, isRoomStanding } from './rooms.js'
 
 const POST = sql`post`
 const LIMITER = sql`limiter`
@@ -22,7 +22,7 @@ const everyLimit = (post, condition) => sql`(
 
 // A limit whose circle or room is gone lets nobody pass.
 const passesLimits = (viewer, post) => everyLimit(post, sql`
-  (limiter.audience in ('public', 'friends') or coalesce(limiter.circle_id, limiter.room_id) is not null)
+  (limiter.audience in ('public', 'friends') or limiter.circle_id is not null or ${isRoomStanding(sql`limiter.room_id`)})
   and ${isInAudience(viewer, LIMITER)}`)
 
 export const hasOnlyPublicLimits = (post = POST) => everyLimit(post, sql`limiter.audience = 'public'`)

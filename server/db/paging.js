@@ -1,3 +1,5 @@
+import { TEXT_LIMITS } from '@sotto/core/limits'
+import { boundedText } from '@sotto/core/text'
 import sql, { raw } from 'sql-template-tag'
 import * as z from 'zod'
 
@@ -24,3 +26,8 @@ export function toPage (rows, positionOf = (row) => [row.createdAt, row.id]) {
   const [time, id] = positionOf(items.at(-1))
   return { items, next: Buffer.from(`${time.toISOString()} ${id}`).toString('base64url') }
 }
+
+export const searchText = boundedText(TEXT_LIMITS.search)
+
+/** Unlike LIKE, this gives no character a special meaning. */
+export const contains = (column, text) => sql`strpos(lower(${column}), lower(${text})) > 0`

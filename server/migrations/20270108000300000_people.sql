@@ -46,6 +46,7 @@ create table rooms (
   created_at timestamptz(3) not null default now()
 );
 create index on rooms (owner_id);
+create index on rooms (created_at, id) where visibility = 'public';
 
 create table room_members (
   room_id uuid not null references rooms on delete cascade,
@@ -63,3 +64,24 @@ create table room_follows (
   primary key (user_id, room_id)
 );
 create index on room_follows (room_id);
+
+create table room_media (
+  id uuid primary key default gen_random_uuid(),
+  room_id uuid not null references rooms,
+  author_id uuid not null references users,
+  kind text not null check (kind in ('photo', 'video')),
+  media_key uuid not null,
+  thumb_key uuid not null,
+  width integer,
+  height integer,
+  duration_sec double precision,
+  members_only boolean not null,
+  created_at timestamptz(3) not null default now()
+);
+create index on room_media (room_id, created_at, id);
+create index on room_media (author_id);
+
+-- Deleted accounts whose likes and comments are hidden but not yet removed.
+create table pending_purges (
+  user_id uuid primary key references users
+);

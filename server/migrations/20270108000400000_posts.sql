@@ -28,6 +28,9 @@ create table posts (
 );
 create index posts_by_author on posts (author_id, created_at, id) where deleted_at is null;
 create index posts_by_room on posts (room_id, created_at, id) where room_id is not null;
+create index on posts (author_id, created_at, id) where deleted_at is not null;
+create index on posts (author_id, created_at, id) where allow_remix and kind = 'vibe' and deleted_at is null;
+create index on posts (created_at, id) where audience = 'public' and allow_remix and kind = 'vibe' and deleted_at is null;
 create index on posts (circle_id) where circle_id is not null;
 create index on posts (author_id) where status = 'processing' and deleted_at is null;
 
@@ -90,3 +93,26 @@ create table comments (
 );
 create index on comments (target_id, created_at, id);
 create index on comments (author_id, target_id);
+create index on comments (target_id) where members_only;
+
+-- How many likes and comments each post has, so that a popular one costs no more to read.
+create table tallies (
+  target_id uuid not null,
+  counted text not null,
+  total integer not null,
+  primary key (target_id, counted)
+);
+
+create function keep_tally () returns trigger language plpgsql as $$
+begin
+  execute format('
+    insert into tallies select %I, $1, $2 * count(*) from changed group by 1 order by 1
+    on conflict (target_id, counted) do update set total = tallies.total + excluded.total', tg_argv[0])
+  using tg_table_name::text, case tg_op when 'INSERT' then 1 else -1 end;
+  return null;
+end $$;
+
+create trigger added after insert on likes referencing new table as changed execute function keep_tally('post_id');
+create trigger removed after delete on likes referencing old table as changed execute function keep_tally('post_id');
+create trigger added after insert on comments referencing new table as changed execute function keep_tally('target_id');
+create trigger removed after delete on comments referencing old table as changed execute function keep_tally('target_id');

@@ -12,6 +12,7 @@ async function emptyPosts (tx, ids) {
   await tx.rows(sql`delete from post_topics where post_id = ${chosen}`)
   await tx.rows(sql`delete from likes where post_id = ${chosen}`)
   await tx.rows(sql`delete from comments where target_id = ${chosen}`)
+  await tx.rows(sql`delete from tallies where target_id = ${chosen}`)
   await discardMedia(tx, sql`attached_id = ${chosen}`)
 }
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag'
-import { canSeeMember } from '../../access/people.js'
+import { visibleCommentCount, visibleLikeCount } from '../../access/reactions.js'
+import { canFindRoom } from '../../access/rooms.js'
 import {
   canCommentOnPost, canListPost, canModeratePost, canSeePost, canSharePost, hasOnlyPublicLimits, isInAudience
 } from '../../access/posts.js'
@@ -24,12 +25,12 @@ const postColumns = (viewer) => sql`
   post.progress, post.failure, post.media_key, post.thumb_key, post.duration_sec, post.width, post.height,
   post.has_music, post.caption, post.audience, post.circle_id, post.room_id, post.allow_remix, post.allow_comments,
   post.created_at,
-  (select name from rooms where id = post.room_id) as room_name,
+  (select name from rooms room where room.id = post.room_id and ${canFindRoom(viewer)}) as room_name,
   array(select topic_id from post_topics where post_id = post.id) as topic_ids,
   ${creditsFor(viewer)} as sources,
-  (select count(*)::int from likes where post_id = post.id and ${canSeeMember(viewer, sql`likes.user_id`)}) as like_count,
+  ${visibleLikeCount(viewer)} as like_count,
   exists (select from likes where post_id = post.id and user_id = ${viewer}) as is_liked,
-  (select count(*)::int from comments where target_id = post.id and ${canSeeMember(viewer, sql`comments.author_id`)}) as comment_count,
+  ${visibleCommentCount(viewer)} as comment_count,
   not ${hasOnlyPublicLimits()} as has_private_limit,
   ${canSeePost(viewer)} as is_visible,
   ${canSharePost(viewer)} as can_share,

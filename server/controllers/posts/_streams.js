@@ -1,12 +1,12 @@
 import sql from 'sql-template-tag'
-import { canListPost } from '../../access/posts.js'
+import { canListPost, canRemixPost } from '../../access/posts.js'
 import { olderThan } from '../../db/paging.js'
 
 /* Each stream walks one index from the cursor, newest first, and gives what the viewer may list. Add a limit. */
 
-const postsWhere = (viewer, cursor, condition) => sql`
+const postsWhere = (cursor, condition) => sql`
   select post.id, post.created_at from posts post
-  where ${condition} and post.deleted_at is null and ${olderThan(cursor, 'post.created_at, post.id')} and ${canListPost(viewer)}
+  where ${condition} and post.deleted_at is null and ${olderThan(cursor, 'post.created_at, post.id')}
   order by post.created_at desc, post.id desc`
 
 const postsLinkedBy = (viewer, cursor, table, condition) => sql`
@@ -15,9 +15,12 @@ const postsLinkedBy = (viewer, cursor, table, condition) => sql`
     and (select ${canListPost(viewer)} from posts post where post.id = link.post_id)
   order by link.created_at desc, link.post_id desc`
 
-export const postsByAuthor = (viewer, cursor, authorId) => postsWhere(viewer, cursor, sql`post.author_id = ${authorId}`)
+export const postsByAuthor = (viewer, cursor, authorId) => postsWhere(cursor, sql`post.author_id = ${authorId} and ${canListPost(viewer)}`)
 
-export const postsInRoom = (viewer, cursor, roomId) => postsWhere(viewer, cursor, sql`post.room_id = ${roomId}`)
+export const postsInRoom = (viewer, cursor, roomId) => postsWhere(cursor, sql`post.room_id = ${roomId} and ${canListPost(viewer)}`)
+
+export const remixableVibes = (viewer, cursor, condition) =>
+  postsWhere(cursor, sql`${condition} and post.kind = 'vibe' and ${canRemixPost(viewer)}`)
 
 export const postsInTopic = (viewer, cursor, topicId) =>
   postsLinkedBy(viewer, cursor, sql`post_topics`, sql`link.topic_id = ${topicId} and link.is_listed`)

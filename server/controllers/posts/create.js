@@ -1,8 +1,7 @@
 import { musicIdOf, partsOf, sourcePostIdsOf, uploadKeysOf } from '@sotto/core/edit/sources'
 import { newPostSchema } from '@sotto/core/post'
 import sql from 'sql-template-tag'
-import { canSeeMember } from '../../access/people.js'
-import { isMembersOnlyNow } from '../../access/rooms.js'
+import { canFindRoom, isMembersOnlyNow } from '../../access/rooms.js'
 import { found, invalid } from '../../errors.js'
 import { operation } from '../../http/operation.js'
 import { attach } from '../../media/attachments.js'
@@ -18,7 +17,7 @@ function insertPost (tx, userId, body) {
     values (
       ${userId}, ${body.clientId}, ${body.kind}, ${JSON.stringify(body.project)}, ${body.caption}, ${audience},
       (select id from circles where ${audience === 'circle'} and id = ${body.circleId} and owner_id = ${userId}),
-      (select id from rooms where ${audience === 'room'} and id = ${body.roomId} and ${canSeeMember(userId, sql`rooms.owner_id`)}),
+      (select id from rooms room where ${audience === 'room'} and id = ${body.roomId} and ${canFindRoom(userId)}),
       ${isMembersOnlyNow(body.roomId)}, ${body.allowRemix}, ${body.allowComments})
     on conflict (author_id, client_id) do nothing
     returning id, author_id, audience in ('public', 'friends') or coalesce(circle_id, room_id) is not null as has_audience`)

@@ -1,0 +1,17 @@
+import sql from 'sql-template-tag'
+import { canSeeComment } from '../../access/reactions.js'
+import { olderThan, pageLimit, pageQuery, toPage } from '../../db/paging.js'
+import { operation } from '../../http/operation.js'
+import { commentColumns, requireThread, targetFields } from './_thread.js'
+
+export default operation({
+  route: 'GET /comments',
+  query: pageQuery.extend(targetFields),
+  async run ({ db, userId, query }) {
+    const thread = await requireThread(db, userId, query)
+    return toPage(await db.rows(sql`
+      select ${commentColumns(userId, thread)} from comments comment
+      where target_id = ${query.targetId} and ${olderThan(query.cursor, 'created_at, id')} and ${canSeeComment(userId, thread.roomId)}
+      order by created_at desc, id desc ${pageLimit}`))
+  }
+})

@@ -1,5 +1,6 @@
 import { buildApi } from './http/buildApi.js'
 import { startWorker } from './jobs/startWorker.js'
+import { attachRealtime } from './realtime/index.js'
 import { openServices } from './services.js'
 import { SetupError } from './setupError.js'
 
@@ -23,6 +24,7 @@ async function drain (api) {
 export async function start (handedIn, { hasWorker = true } = {}) {
   const services = await openServices(handedIn)
   const api = await buildApi(services)
+  await attachRealtime(api, services)
   const url = await listen(api, services.settings)
   const worker = hasWorker ? await startWorker(services) : null
 

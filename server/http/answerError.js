@@ -1,6 +1,6 @@
 import { ApiError, invalid, tooLarge } from '../errors.js'
 
-function asApiError (error) {
+export function asApiError (error) {
   if (error instanceof ApiError) return error
   if (error.code === 'ENOSPC') return new ApiError(507, 'no_space', 'The server is out of space. Try again later.')
   if (error.statusCode === 413) return tooLarge('That request is too large')

@@ -48,17 +48,18 @@ const presentTo = (viewer) => ({ isVisible, ...post }) => ({
   ...(post.authorId !== viewer && AUTHOR_ONLY)
 })
 
-async function readPosts (db, viewer, ids) {
+export async function readPosts (db, viewer, listed) {
+  const ids = listed.map((post) => post.id)
   const rows = await db.rows(sql`
     select ${postColumns(viewer)} from posts post
     where post.id = any(${ids}::uuid[]) and ${canListPost(viewer)} order by post.created_at desc, post.id desc`)
   return rows.map(presentTo(viewer))
 }
 
-export const readPost = async (db, viewer, id) => found((await readPosts(db, viewer, [id]))[0])
+export const readPost = async (db, viewer, id) => found((await readPosts(db, viewer, [{ id }]))[0])
 
 /** A page of posts. `selection` gives the `id` and `created_at` of the listable ones, newest first, under `pageLimit`. */
 export async function readPostPage (db, viewer, selection) {
   const { items, next } = toPage(await db.rows(selection))
-  return { items: await readPosts(db, viewer, items.map((item) => item.id)), next }
+  return { items: await readPosts(db, viewer, items), next }
 }

@@ -4,6 +4,7 @@ import { clearMediaCookie } from '../../http/authenticate.js'
 import { operation } from '../../http/operation.js'
 import { enqueue } from '../../jobs/enqueue.js'
 import { deletePosts } from '../../publishing/deletePosts.js'
+import { leaveAllChats } from '../conversations/_membership.js'
 
 // The emptied row stays, for the member's chat messages, their blocks and the limits on others' remixes.
 async function closeAccount (tx, userId) {
@@ -15,6 +16,7 @@ async function closeAccount (tx, userId) {
   await tx.rows(sql`delete from circle_members where user_id = ${userId}`)
   await tx.rows(sql`delete from circles where owner_id = ${userId}`)
   await tx.rows(sql`delete from room_members where user_id = ${userId}`)
+  await leaveAllChats(tx, userId)
   await tx.rows(sql`insert into pending_purges (user_id) values (${userId}) on conflict do nothing`)
 }
 

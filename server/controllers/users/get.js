@@ -1,6 +1,7 @@
 import { findHandleSchema } from '@sotto/core/identity'
 import sql from 'sql-template-tag'
-import { areFriends, isPair } from '../../access/people.js'
+import { canMessage } from '../../access/chats.js'
+import { isPair } from '../../access/people.js'
 import { operation } from '../../http/operation.js'
 import { profileColumns, readByHandle } from './_present.js'
 
@@ -11,7 +12,7 @@ export default operation({
   params: findHandleSchema,
   run: ({ db, userId, params }) => readByHandle(db, userId, params.handle, sql`
     ${profileColumns(userId)},
-    person.dm_policy = 'everyone' or ${areFriends(userId, PERSON)} as can_message,
+    ${canMessage(userId, PERSON)} as can_message,
     (select json_build_object('id', id, 'requesterId', requester_id, 'status', status)
       from friendships where ${isPair(userId, PERSON)} and status <> 'declined') as friendship`)
 })

@@ -1,0 +1,24 @@
+import sql from 'sql-template-tag'
+import { pageLimit, pageQuery, toPage } from '../../db/paging.js'
+import { idParams, operation } from '../../http/operation.js'
+import { readPosts } from '../posts/_present.js'
+import { postsInRoom } from '../posts/_streams.js'
+import { listRoomMedia } from './_media.js'
+import { assertEnters } from './_present.js'
+
+const newestFirst = (one, other) => other.createdAt - one.createdAt || (other.id > one.id ? 1 : -1)
+
+const typed = (type, items) => items.map((item) => ({ ...item, type }))
+
+export default operation({
+  route: 'GET /rooms/:id/grid',
+  params: idParams('id'),
+  query: pageQuery,
+  async run ({ db, userId, params, query: { cursor } }) {
+    await assertEnters(db, userId, params.id)
+    const listed = await db.rows(sql`${postsInRoom(userId, cursor, params.id)} ${pageLimit}`)
+    const posts = await readPosts(db, userId, listed)
+    const media = await listRoomMedia(db, userId, params.id, cursor)
+    return toPage([...typed('post', posts), ...typed('media', media)].sort(newestFirst))
+  }
+})

@@ -1,4 +1,3 @@
-import path from 'node:path'
 import appConfig from '../app.config.js'
 
-export default ({ projectRoot }) => appConfig({ projectRoot: path.dirname(projectRoot) })
+export default ({ projectRoot }) => appConfig({ projectRoot, base: '..' })

@@ -1,39 +1,41 @@
-import { RecordingPresets, requestRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio'
+import { Refusal } from '@sotto/core/limits'
+import { AudioModule, RecordingPresets, requestRecordingPermissionsAsync } from 'expo-audio'
+import { Platform } from 'react-native'
 import { enterPlaybackMode, enterRecordingMode } from './audioSession'
 
-const OPTIONS = { ...RecordingPresets.HIGH_QUALITY, sampleRate: 48_000, numberOfChannels: 1, isMeteringEnabled: true }
+// Not `useAudioRecorder`, which releases the recorder on unmount, before Android has finished the file.
+function createRecorder () {
+  const { ios, android, web, ...common } = RecordingPresets.HIGH_QUALITY
+  return new AudioModule.AudioRecorder({ ...common, ...Platform.select({ ios, android }), numberOfChannels: 1, isMeteringEnabled: true })
+}
 
-function captureOf (recorder) {
+/** Starts recording. Gives `{ read, finish }`, or null if the microphone is denied. */
+export async function captureMicrophone () {
+  if (!(await requestRecordingPermissionsAsync()).granted) return null
+  const recorder = createRecorder()
+
   function read () {
     const { isRecording, durationMillis, metering = -Infinity } = recorder.getStatus()
     return { isLive: isRecording, durationMs: durationMillis, db: metering }
   }
+
   async function finish () {
     try {
-      const { uri } = recorder
       await recorder.stop()
-      return { uri, fileName: 'Voice.m4a', mimeType: 'audio/mp4' }
+      return { uri: recorder.uri, fileName: 'Voice.m4a', mimeType: 'audio/mp4' }
     } finally {
+      recorder.release()
       await enterPlaybackMode()
     }
+  }
+
+  try {
+    await enterRecordingMode()
+    await recorder.prepareToRecordAsync()
+    recorder.record()
+  } catch (cause) {
+    await finish()
+    throw new Refusal('The microphone is busy. End the call, or close the app that is using it.', { cause })
   }
   return { read, finish }
-}
-
-/** Gives a function that starts recording. That resolves to `{ read, finish }`, or to null if the microphone is denied. */
-export function useMicrophone () {
-  const recorder = useAudioRecorder(OPTIONS)
-  return async function capture () {
-    if (!(await requestRecordingPermissionsAsync()).granted) return null
-    try {
-      await enterRecordingMode()
-      // Given no options, iOS records over the last file.
-      await recorder.prepareToRecordAsync(OPTIONS)
-      recorder.record()
-    } catch (error) {
-      await enterPlaybackMode()
-      throw error
-    }
-    return captureOf(recorder)
-  }
 }

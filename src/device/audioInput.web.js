@@ -24,7 +24,7 @@ function listenTo (stream) {
   return { readDb, close: () => context.close() }
 }
 
-async function capture ({ isRaw }) {
+export async function captureMicrophone ({ isRaw }) {
   const stream = await openStream(isRaw)
   if (!stream) return null
   const meter = listenTo(stream)
@@ -44,5 +44,3 @@ async function capture ({ isRaw }) {
   }
   return { read, finish }
 }
-
-export const useMicrophone = () => capture

@@ -1,7 +1,7 @@
 import { clamp } from '@sotto/core/numbers'
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native'
-import { useMicrophone } from '../device/audioInput'
+import { captureMicrophone } from '../device/audioInput'
 import { notifyFailure } from '../utils/notify'
 
 const METER_MS = 80
@@ -16,7 +16,6 @@ const at = (status) => ({ status, level: 0, durationMs: 0 })
  * `isRaw` turns off a browser's voice processing.
  */
 export function useRecorder ({ isRaw, onInterrupted } = {}) {
-  const capture = useMicrophone()
   const [state, setState] = useState(at('idle'))
   const attempt = useRef(null)
 
@@ -26,7 +25,7 @@ export function useRecorder ({ isRaw, onInterrupted } = {}) {
     let status = 'idle'
     setState(at('starting'))
     try {
-      const live = await capture({ isRaw })
+      const live = await captureMicrophone({ isRaw })
       if (!live) status = 'denied'
       else if (mine.isStopped) await live.finish()
       else [mine.live, status] = [live, 'recording']
@@ -66,8 +65,7 @@ export function useRecorder ({ isRaw, onInterrupted } = {}) {
     }
   }, [isRecording])
 
-  // A layout effect ends before expo-audio releases its recorder.
-  useLayoutEffect(() => () => { interrupt() }, [])
+  useEffect(() => () => { interrupt() }, [])
 
   return { ...state, start, stop, elapsedMs: () => attempt.current?.live?.read().durationMs ?? 0 }
 }

@@ -1,0 +1,1 @@
+export const decodeAudio = (bytes, sampleRate) => new OfflineAudioContext({ length: 1, sampleRate }).decodeAudioData(bytes)

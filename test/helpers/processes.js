@@ -17,9 +17,11 @@ export const environmentOf = ({ databaseUrl, encryptionKey, mediaDir }, override
   ...overrides
 })
 
-async function startProcess (script, storage, overrides) {
+/** Runs a script until it logs that it is ready. `wrapper` is a command to run it under. */
+export async function startProcess (script, storage, overrides, wrapper = []) {
+  const [command, ...args] = [...wrapper, process.execPath, script]
   // Its own process group, so that killing it takes its FFmpeg children too, as a dead machine would.
-  const child = spawn(process.execPath, [script], { cwd: ROOT, env: environmentOf(storage, overrides), detached: true })
+  const child = spawn(command, args, { cwd: ROOT, env: environmentOf(storage, overrides), detached: true })
   const exited = once(child, 'close')
   const lines = []
   child.stderr.on('data', (text) => lines.push(String(text)))
@@ -35,7 +37,10 @@ async function startProcess (script, storage, overrides) {
     if (child.exitCode === null && !child.signalCode) process.kill(pid, signal)
     return (await exited)[0]
   }
-  return { ...url && clientsOf(url), pid: child.pid, lines, kill: end(-child.pid, 'SIGKILL'), stop: end(child.pid, 'SIGTERM') }
+  const kill = end(-child.pid, 'SIGKILL')
+  process.once('exit', kill)
+  exited.then(() => process.off('exit', kill))
+  return { ...url && clientsOf(url), pid: child.pid, lines, kill, stop: end(child.pid, 'SIGTERM') }
 }
 
 /** What `npm start` runs. `kill` ends it at once; `stop` asks it to finish and gives its exit code. */

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag'
 import { canSeeMember, hiddenMemberIds } from './people.js'
 import { canCommentOnPost, canModeratePost, canSeePost } from './posts.js'
-import { canCommentInRoom, canEnterRoom, canModerateRoom, isMembersOnlyNow, roleIn } from './rooms.js'
+import { belongsToRoom, canCommentInRoom, canEnterRoom, canModerateRoom, isMembersOnlyNow } from './rooms.js'
 
 /** By target type, a query for the viewer's rights in a comment thread. It gives no row if the thread is hidden. */
 export const THREAD_RIGHTS = {
@@ -15,7 +15,7 @@ export const THREAD_RIGHTS = {
     from rooms where id = ${id} and ${canEnterRoom(viewer, id)}`
 }
 
-const isKeptFrom = (viewer, roomId) => sql`(comment.members_only and ${roleIn(viewer, roomId)} is null)`
+const isKeptFrom = (viewer, roomId) => sql`(comment.members_only and not ${belongsToRoom(viewer, roomId)})`
 
 /** For the row `comment`, in a thread that the viewer can see. */
 export const canSeeComment = (viewer, roomId) =>

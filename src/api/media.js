@@ -43,6 +43,7 @@ export async function uploadFile ({ path, kind, name, key, onKey, onProgress, ..
   }
   while (offset < size) {
     const start = offset
+    onProgress?.(start)
     const { headers } = await http.patch(`/media/${key}`, await readPart(path, start, Math.min(size, start + PART_BYTES)), {
       ...config,
       timeout: PART_TIMEOUT_MS,
@@ -54,6 +55,8 @@ export async function uploadFile ({ path, kind, name, key, onKey, onProgress, ..
   onProgress?.(size)
   return key
 }
+
+export const discardUpload = (key) => http.delete(`/media/${key}`)
 
 /** Uploads what a picker gave while the user waits, keeping nothing. */
 export async function uploadPicked (picked, options) {

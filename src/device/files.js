@@ -13,6 +13,19 @@ function placeFor (path) {
 /** Copies what a picker, camera or recorder gave, since those live in a cache that the system may empty. */
 export const keepFile = async (path, { uri }) => new File(uri).copy(placeFor(path), { overwrite: true })
 
+export const copyFile = async (from, to) => fileAt(from).copy(placeFor(to), { overwrite: true })
+
+/** Android writes a download in place, so it gets its name only once it is whole. */
+export async function downloadFile (path, { uri, headers }) {
+  const partial = `${path}.part`
+  try {
+    await File.downloadFileAsync(uri, placeFor(partial), { headers, idempotent: true })
+    await fileAt(partial).move(fileAt(path), { overwrite: true })
+  } finally {
+    await removeFile(partial)
+  }
+}
+
 export const writeFile = async (path, bytes) => placeFor(path).write(bytes)
 
 export const fileUri = async (path) => fileAt(path).uri
@@ -30,6 +43,11 @@ export async function readPart (path, start, end) {
   } finally {
     handle.close()
   }
+}
+
+export async function listFolder (path) {
+  const folder = new Directory(Paths.document, path)
+  return folder.exists ? folder.list().filter((entry) => entry instanceof File).map(({ name }) => `${path}/${name}`) : []
 }
 
 export const folderSize = async (path) => new Directory(Paths.document, path).info().size ?? 0

@@ -14,6 +14,12 @@ function revokeUrls (matches) {
   }
 }
 
+async function blobAt (path) {
+  const blob = await get(path, blobs)
+  if (!blob) throw new Error(`No file at ${path}`)
+  return blob
+}
+
 async function save (path, blob) {
   // Asks the browser not to evict drafts when the disk runs low.
   navigator.storage.persist()
@@ -23,19 +29,32 @@ async function save (path, blob) {
 
 export const keepFile = async (path, { uri, file }) => save(path, file ?? await (await fetch(uri)).blob())
 
+export const copyFile = async (from, to) => save(to, await blobAt(from))
+
+export async function downloadFile (path, { uri }) {
+  const response = await fetch(uri, { credentials: 'include' })
+  if (!response.ok) throw new Error(`The download was answered with status ${response.status}`)
+  await save(path, await response.blob())
+}
+
 export const writeFile = (path, bytes) => save(path, new Blob([bytes]))
 
 export async function fileUri (path) {
-  const blob = await get(path, blobs)
+  const blob = await blobAt(path)
   if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(blob))
   return objectUrls.get(path)
 }
 
 export const hasFile = async (path) => Boolean(await get(path, blobs))
 
-export const fileSize = async (path) => (await get(path, blobs)).size
+export const fileSize = async (path) => (await blobAt(path)).size
 
-export const readPart = async (path, start, end) => new Uint8Array(await (await get(path, blobs)).slice(start, end).arrayBuffer())
+export const readPart = async (path, start, end) => new Uint8Array(await (await blobAt(path)).slice(start, end).arrayBuffer())
+
+export async function listFolder (path) {
+  const paths = await blobs('readonly', (table) => promisifyRequest(table.getAllKeys(inFolder(path))))
+  return paths.filter((other) => !other.includes('/', path.length + 1))
+}
 
 export async function folderSize (path) {
   const files = await blobs('readonly', (table) => promisifyRequest(table.getAll(inFolder(path))))

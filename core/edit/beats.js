@@ -11,3 +11,6 @@ export function beatTimesOf ({ assets, clips, music }) {
   }
   return times.filter((ms) => ms >= music.startMs && ms < endMs)
 }
+
+export const nearestTo = (targetMs, times) =>
+  times.reduce((best, ms) => Math.abs(ms - targetMs) < Math.abs(best - targetMs) ? ms : best)

@@ -1,5 +1,5 @@
 import { EDIT_LIMITS } from '../../limits.js'
-import { beatTimesOf } from '../beats.js'
+import { beatTimesOf, nearestTo } from '../beats.js'
 import { frameStartMs, nearestFrame } from '../format.js'
 import { clipLengthMs, exactLengthMs, slotsOf } from '../timeline.js'
 
@@ -12,8 +12,6 @@ export function cutsOffBeat (project) {
   const beatFrames = new Set(beatTimesOf(project).map(nearestFrame))
   return slotsOf(project.clips).slice(1).filter(({ startFrame }) => !beatFrames.has(startFrame)).length
 }
-
-const nearestTo = (targetMs, times) => times.reduce((best, ms) => Math.abs(ms - targetMs) < Math.abs(best - targetMs) ? ms : best)
 
 /** Moves each cut to the nearest beat that the footage before it reaches. A cut away from the music keeps its clip's length. */
 export function cutToBeat (project) {

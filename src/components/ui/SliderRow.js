@@ -22,7 +22,9 @@ export default function SliderRow ({ label, value, valueText, min = 0, max, step
       <IconButton icon='remove' size={20} label={`Decrease ${label}`} disabled={value <= min} onPress={nudge(-1)} />
       <Slider
         aria-label={label}
-        aria-valuenow={value}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(100 * clamp((value - min) / (max - min), 0, 1))}
         aria-valuetext={valueText}
         value={value}
         minimumValue={min}

@@ -19,16 +19,18 @@ function rotationOf ({ swaps, mirrorsX, mirrorsY }) {
 }
 
 // A track whose edit list hides footage is never copied: the copy would still hold that footage.
-const playsAsItIs = (video) => video.codec === 'h264' && PLAYABLE_PROFILES.includes(video.profile) && !isWideColor(video) &&
+const playsAsItIs = (video) => video.tag === 'avc1' && PLAYABLE_PROFILES.includes(video.profile) && !isWideColor(video) &&
   video.hasSquarePixels && Math.max(video.width, video.height) <= PLAYABLE_SIDE && rotationOf(video.turn) !== undefined && !video.hiddenSec
 
-const soundsAsItIs = (audio) => audio.codec === 'aac' && audio.profile === 'LC' && audio.channels <= 2 && audio.hiddenSec < AAC_PRIMING_SEC
+const soundsAsItIs = (audio) => audio.tag === 'mp4a' && audio.profile === 'LC' && audio.channels <= 2 && audio.hiddenSec < AAC_PRIMING_SEC
 
 function reducedSize ({ width, height }) {
   const scale = Math.min(1, FRAME.height / Math.max(width, height))
   const side = (length) => Math.max(2, 2 * Math.round(length * scale / 2))
   return { width: side(width), height: side(height) }
 }
+
+const durationOf = ({ lengthSec }) => Number(lengthSec.toFixed(3))
 
 const trackArgs = ({ url, index }) => ['-copyts', '-noautorotate', ...inputArgs(url), '-map', `0:${index}`]
 
@@ -64,12 +66,12 @@ export async function cleanVideo ({ video, audio }) {
   const thumbnail = await firstFrame(video)
   const [picture, sound] = await Promise.all([cleanPicture(video), audio && cleanSound(audio, video)])
   const bytes = await writeMp4({ video: picture, audio: sound })
-  return { copy: { bytes, kind: 'video', contentType: 'video/mp4' }, thumbnail, ...picture.size, durationSec: video.lengthSec }
+  return { copy: { bytes, kind: 'video', contentType: 'video/mp4' }, thumbnail, ...picture.size, durationSec: durationOf(video) }
 }
 
 export async function cleanVoice ({ audio }) {
   if (!audio) throw new Refusal(NO_SOUND)
   assertWithin(MEDIA_LIMITS.voiceMessageMs, audio.lengthSec * 1000 - VOICE_GRACE_MS)
   const bytes = await writeMp4({ audio: await cleanSound(audio, { ...audio, startSec: 0 }, [COUNTING_SAMPLES]) })
-  return { copy: { bytes, kind: 'audio', contentType: 'audio/mp4' }, durationSec: audio.lengthSec }
+  return { copy: { bytes, kind: 'audio', contentType: 'audio/mp4' }, durationSec: durationOf(audio) }
 }

@@ -46,5 +46,7 @@ export const inputArgs = (url) => ['-protocol_whitelist', 'http,tcp', '-format_w
 /** Opens a source from a keyframe at or before `seekSec`, or from its start, keeping its own timestamps. */
 export const seekArgs = (seekSec) => seekSec > 0 ? ['-seek_timestamp', 1, '-noaccurate_seek', '-ss', seekSec.toFixed(6)] : []
 
-/** An MP4 that can be written to a pipe, and so never touches the disk. */
-export const PIPED_MP4 = ['-map_metadata', -1, '-map_chapters', -1, '-movflags', 'frag_keyframe+empty_moov', '-f', 'mp4', 'pipe:1']
+/** An MP4 that can be written to a pipe. Fragments are kept short: one whose index outgrows FFmpeg's buffer comes out corrupt. */
+export const PIPED_MP4 = [
+  '-map_metadata', -1, '-map_chapters', -1, '-movflags', 'frag_keyframe+empty_moov', '-frag_duration', 4e6, '-f', 'mp4', 'pipe:1'
+]

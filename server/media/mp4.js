@@ -40,6 +40,7 @@ export async function openStoredVideo (file) {
 }
 
 async function feed (source, { config, packets }) {
+  if (!packets.length) throw new Error('A track has no packets')
   for (const [index, packet] of packets.entries()) {
     if (index % PACKETS_PER_TURN === 0) await setImmediate()
     await source.add(packet, { decoderConfig: config })

@@ -12,7 +12,7 @@ const ENDS_EARLY = /partial file|File ended prematurely/
 const FORGIVEN_SEC = 0.1
 
 const FIELDS = [
-  'stream=index,codec_type,codec_name,profile,time_base,start_time,sample_fmt,channels,width,height,sample_aspect_ratio,' +
+  'stream=index,codec_type,codec_name,codec_tag_string,profile,time_base,start_time,sample_fmt,channels,width,height,sample_aspect_ratio,' +
     'pix_fmt,color_range,color_space,color_transfer,color_primaries',
   'stream_disposition=attached_pic',
   'stream_side_data=displaymatrix',
@@ -44,7 +44,7 @@ function endOf ({ shown }) {
 
 const describe = (track, startSec) => ({
   index: track.stream.index,
-  codec: track.stream.codec_name,
+  tag: track.stream.codec_tag_string,
   profile: track.stream.profile,
   startSec,
   lengthSec: endOf(track) - startSec,

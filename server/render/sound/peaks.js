@@ -3,7 +3,7 @@ import { forEachBlock, samplesIn } from './samples.js'
 
 const BLOCK = samplesIn(1)
 const ATTACK_PER_BLOCK = gainOfDb(1.5)
-const RELEASE_PER_BLOCK = gainOfDb(0.1)
+const RELEASE_PER_BLOCK = gainOfDb(0.15)
 
 // Peaks fall between samples, so the wave is also read at three points in each gap, by a windowed sinc.
 const REACH = 16

@@ -1,5 +1,10 @@
 import { soundsOf } from '@sotto/core/edit/mix'
 
+// FFmpeg's time stretch plays slowed sound early, by this much at half speed.
+const STRETCH_LEAD_MS = 18
+
+const leadMsOf = ({ speed }) => STRETCH_LEAD_MS * Math.max(0, 1 / speed - 1)
+
 /** Music that outlasts its track goes on from the track's start. */
 function loopedReads (inSec, neededSec, { lengthSec: trackSec }) {
   const fromSec = inSec % trackSec
@@ -19,7 +24,7 @@ export function planSounds (edit, media) {
     if (sound.role === 'take') return { ...sound, track, reads: [{ fromSec: inSec, lengthSec }] }
     // A clip's time runs from its first frame, which need not be when its sound starts.
     const fromSec = video.startSec + inSec
-    const isHeard = fromSec < track.startSec + track.lengthSec && fromSec + lengthSec > track.startSec
-    return isHeard ? { ...sound, track, followsPicture: true, reads: [{ fromSec, lengthSec }] } : []
+    if (fromSec >= track.startSec + track.lengthSec || fromSec + lengthSec <= track.startSec) return []
+    return { ...sound, startMs: sound.startMs + leadMsOf(sound), track, followsPicture: true, reads: [{ fromSec, lengthSec }] }
   })
 }

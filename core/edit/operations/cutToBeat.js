@@ -16,7 +16,7 @@ export function cutsOffBeat (project) {
 /** Moves each cut to the nearest beat that the footage before it reaches. A cut away from the music keeps its clip's length. */
 export function cutToBeat (project) {
   const { assets, clips, music } = project
-  const beats = beatTimesOf(project).map((ms) => frameStartMs(nearestFrame(ms)))
+  const beats = beatTimesOf(project, EDIT_LIMITS.durationMs.max).map((ms) => frameStartMs(nearestFrame(ms)))
   const spareMs = EDIT_LIMITS.durationMs.max - exactLengthMs(clips)
   let [startMs, oldCutMs] = [0, 0]
 

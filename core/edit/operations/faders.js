@@ -12,10 +12,12 @@ function fader (pick, map) {
 
   function setLevel (project, level) {
     const [sounds, was] = [pick(project), levelIn(project)]
-    const atLevel = (sound, own) => ({ ...sound, volume: volumeAtLevel(project.assets[sound.assetId], own) })
-    const scaled = (sound) => sound.muted ? sound : atLevel(sound, levelOf(project, sound) * level / was)
-    const revived = (sound) => atLevel(sound.muted ? { ...sound, muted: false } : sound, level)
-    return map(project, (sound) => sounds.includes(sound) ? (was ? scaled : revived)(sound) : sound)
+    const unmuted = sounds.filter((sound) => !sound.muted)
+    return map(project, (sound) => {
+      if (!(unmuted.length ? unmuted : sounds).includes(sound)) return sound
+      const volume = volumeAtLevel(project.assets[sound.assetId], was ? levelOf(project, sound) * level / was : level)
+      return { ...sound, volume, ...(sound.muted && { muted: false }) }
+    })
   }
 
   return {

@@ -1,6 +1,6 @@
 import { FRAME_MS } from './format.js'
 import { LANES } from './project.js'
-import { slotAt, slotsOf, sourceTimeAt, timelineTimeOf } from './timeline.js'
+import { slotAt, slotOf, sourceTimeAt, timelineTimeOf } from './timeline.js'
 
 /** Ties a time to the picture under it. Null while the project has no clips. */
 export function anchorAt (clips, ms) {
@@ -10,7 +10,7 @@ export function anchorAt (clips, ms) {
 
 /** Where an anchor's picture is now. One that is trimmed off waits at its clip's nearer edge. */
 export function timeOfAnchor (clips, anchor) {
-  const slot = slotsOf(clips).find(({ clip }) => clip.id === anchor?.clipId)
+  const slot = slotOf(clips, anchor?.clipId)
   if (!slot) return 0
   const ms = timelineTimeOf(slot, anchor.sourceMs)
   return ms < slot.endMs - 1e-6 ? Math.max(ms, slot.startMs) : slot.endMs - FRAME_MS

@@ -12,6 +12,8 @@ export const frameShownAt = (ms) => Math.floor(ms * FPS / 1000 + 1e-6)
 
 export const frameStartMs = (frame) => frame * 1000 / FPS
 
+export const roundToFrame = (ms) => frameStartMs(nearestFrame(ms))
+
 /** The size of a photo post: the photo's own shape, never enlarged. */
 export function photoFrame ({ width, height }) {
   const scale = Math.min(1, PHOTO_LONG_SIDE / Math.max(width, height))

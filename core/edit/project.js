@@ -1,4 +1,5 @@
 import { FRAME, photoFrame } from './format.js'
+import { partsOf } from './sources.js'
 
 /*
  * A project is an edit as the device keeps it; `resolve` turns it into the edit of `schema.js`.
@@ -41,4 +42,14 @@ export const changeItem = (project, list, id, changes) => ({
 
 export function frameOf ({ kind, assets, clips }) {
   return kind === 'photo' ? photoFrame(assets[clips[0].assetId]) : FRAME
+}
+
+/** The item that a selection, `{ list, id }`, names. A project has one piece of music, so that needs no id. */
+export const itemOf = (project, { list, id }) => list === 'music' ? project.music : project[list].find((item) => item.id === id)
+
+export function withoutUnusedAssets (project) {
+  const { assets, clips, takes, music, background } = project
+  const used = new Set([...clips.flatMap(partsOf), ...takes, music].map((item) => item?.assetId)).add(background?.value)
+  const kept = Object.entries(assets).filter(([id]) => used.has(id))
+  return kept.length < Object.keys(assets).length ? { ...project, assets: Object.fromEntries(kept) } : project
 }

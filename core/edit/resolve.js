@@ -7,6 +7,11 @@ function resolvePart (assets, { assetId, muted, ...part }) {
   return { ...part, [field]: assetId, volume: muted ? 0 : part.volume }
 }
 
+// A partner that ended before its clip begins holds its last frame. The project keeps the true offset, to stay in step.
+function resolvePartner (assets, partner) {
+  return resolvePart(assets, { ...partner, inMs: Math.min(partner.inMs, assets[partner.assetId].durationMs ?? 0) })
+}
+
 function resolveMusic ({ assets, music }) {
   return music && {
     [MUSIC_FIELDS[assets[music.assetId].origin]]: music.assetId,
@@ -27,7 +32,7 @@ export function resolve (project) {
   return {
     clips: clips.map(({ transition, partner, ...clip }) => ({
       ...resolvePart(assets, clip),
-      partner: partner && resolvePart(assets, partner)
+      partner: partner && resolvePartner(assets, partner)
     })),
     transitions: clips.slice(0, -1).flatMap(({ transition }, afterClip) => transition ? { afterClip, type: transition } : []),
     filter,

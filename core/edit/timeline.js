@@ -37,6 +37,8 @@ export function slotAt (clips, ms) {
   return slots.find((slot) => ms < slot.endMs - 1e-6) ?? slots.at(-1)
 }
 
+export const slotOf = (clips, id) => slotsOf(clips).find(({ clip }) => clip.id === id)
+
 export const sourceTimeAt = ({ clip, startMs }, ms) => clip.inMs + (ms - startMs) * clip.speed
 
 export const timelineTimeOf = ({ clip, startMs }, sourceMs) => startMs + (sourceMs - clip.inMs) / clip.speed

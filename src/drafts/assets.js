@@ -1,11 +1,14 @@
 import { assertWithin, UPLOAD_LIMITS } from '@sotto/core/limits'
 import { api, route } from '../api/client'
-import { fileSize, fileUri, hasFile, keepFile, removeFile, writeFile } from '../device/files'
+import { fileSize, fileUri, hasFile, keepFile, listFolder, removeFile, writeFile } from '../device/files'
 import { frameUri, photoStillUri } from '../device/videoFrames'
 import { newId } from '../utils/newId'
 import { draftPath } from './store'
 
 const downloads = new Map()
+
+// Files that no edit has used yet. One may be about to, so they are spared until the app's next start.
+const newcomers = new Set()
 
 const mediaFolder = (draftId) => `${draftPath(draftId)}/media`
 
@@ -30,6 +33,7 @@ async function describe (path) {
 export async function importAsset (draftId, picked) {
   const id = newId()
   const file = `${mediaFolder(draftId)}/${id}${extensionOf(picked)}`
+  newcomers.add(file)
   try {
     await keepFile(file, picked)
     return { id, origin: 'device', name: picked.fileName ?? 'Recording', file, ...await describe(file) }
@@ -56,6 +60,7 @@ export const assetOfPost = ({ id, author: { handle }, mediaKey, durationSec, wid
 
 async function download (path, mediaKey) {
   if (await hasFile(path)) return
+  newcomers.add(path)
   await writeFile(path, new Uint8Array(await api.get(route`/media/${mediaKey}`, { responseType: 'arraybuffer', timeout: 0 })))
 }
 
@@ -74,3 +79,13 @@ export const assetUri = async (draftId, asset) => fileUri(await assetPath(draftI
 
 /** A small picture of a video at a time, or of a photo. */
 export const stillUri = async (draftId, asset, ms) => stillOf(await assetUri(draftId, asset), asset.type, ms)
+
+export const dropAssetFile = (draftId, asset) => removeFile(placeOf(draftId, asset))
+
+/** Deletes the draft's files, except those of `neededAssets()`. That is asked last, since an edit can come at any time. */
+export async function sweepFiles (draftId, neededAssets) {
+  const paths = await listFolder(mediaFolder(draftId))
+  const needed = new Set(neededAssets().map((asset) => placeOf(draftId, asset)))
+  needed.forEach((path) => newcomers.delete(path))
+  await Promise.all(paths.filter((path) => !needed.has(path) && !newcomers.has(path)).map((path) => removeFile(path)))
+}

@@ -1,4 +1,5 @@
-import { emptyProject } from '@sotto/core/edit/project'
+import { historyOf, record, redone, undone } from '@sotto/core/edit/history'
+import { emptyProject, itemOf, LANES } from '@sotto/core/edit/project'
 import { resolve } from '@sotto/core/edit/resolve'
 import { durationOf } from '@sotto/core/edit/timeline'
 import { atom } from 'jotai'
@@ -8,7 +9,7 @@ import { notifyFailure } from '../../utils/notify'
 
 export const draftIdAtom = atom(null)
 
-export const historyAtom = atom({ past: [], present: emptyProject(), future: [] })
+export const historyAtom = atom(historyOf(emptyProject()))
 
 const gestureAtom = atom(null)
 
@@ -17,12 +18,21 @@ export const projectAtom = atom((get) => get(gestureAtom) ?? get(historyAtom).pr
 
 export const editAtom = atom((get) => resolve(get(projectAtom)))
 
-/** `{ list, id }`, where `list` is 'clips', 'effects', 'overlays', 'takes' or 'music'; or null. */
-export const selectionAtom = atom(null)
+const chosenAtom = atom(null)
+
+/** `{ list, id }`, where `list` is 'clips', 'effects', 'overlays', 'takes' or 'music'; or null, also once the item is gone. */
+export const selectionAtom = atom(
+  (get) => get(chosenAtom) && itemOf(get(projectAtom), get(chosenAtom)) ? get(chosenAtom) : null,
+  (get, set, selection) => set(chosenAtom, selection)
+)
+
+export const select = (selection) => store.set(selectionAtom, selection)
+
+export const durationAtom = atom((get) => durationOf(get(projectAtom).clips))
 
 export const sheetAtom = atom(null)
 
-export const clock = createClock(() => durationOf(store.get(projectAtom).clips))
+export const clock = createClock(() => store.get(durationAtom))
 
 /** Shows an edit while a gesture lasts. `operation` always gets the project from before the gesture. */
 export function previewEdit (operation) {
@@ -35,13 +45,13 @@ export function previewEdit (operation) {
   }
 }
 
+const commitAtom = atom(null, (get, set) => {
+  set(historyAtom, record(get(historyAtom), get(projectAtom)))
+  set(gestureAtom, null)
+})
+
 /** Ends a gesture as one undo step. */
-export function commitEdit () {
-  const { past, present } = store.get(historyAtom)
-  const edited = store.get(projectAtom)
-  if (edited !== present) store.set(historyAtom, { past: [...past, present], present: edited, future: [] })
-  store.set(gestureAtom, null)
-}
+export const commitEdit = () => store.set(commitAtom)
 
 /** Makes an edit. If a rule refuses it, this says why and gives false. */
 export function applyEdit (operation) {
@@ -53,3 +63,19 @@ export function applyEdit (operation) {
 export const openSheet = (Sheet, props) => store.set(sheetAtom, { Sheet, props })
 
 export const closeSheet = () => store.set(sheetAtom, null)
+
+const outlineOf = (project) => [...['clips', ...LANES].map((list) => project[list].length), Boolean(project.music), project.kind].join()
+
+function travel (step) {
+  clock.pause()
+  commitEdit()
+  const history = store.get(historyAtom)
+  const next = step(history)
+  // A sheet may be about something that this step takes away.
+  if (outlineOf(next.present) !== outlineOf(history.present)) closeSheet()
+  store.set(historyAtom, next)
+}
+
+export const undo = () => travel(undone)
+
+export const redo = () => travel(redone)

@@ -1,6 +1,7 @@
 import { assertWithin, UPLOAD_LIMITS } from '@sotto/core/limits'
 import { api, route } from '../api/client'
-import { fileSize, fileUri, hasFile, keepFile, listFolder, removeFile, writeFile } from '../device/files'
+import { mediaSource } from '../api/media'
+import { downloadFile, fileSize, fileUri, hasFile, keepFile, listFolder, removeFile } from '../device/files'
 import { frameUri, photoStillUri } from '../device/videoFrames'
 import { newId } from '../utils/newId'
 import { draftPath } from './store'
@@ -61,7 +62,11 @@ export const assetOfPost = ({ id, author: { handle }, mediaKey, durationSec, wid
 async function download (path, mediaKey) {
   if (await hasFile(path)) return
   newcomers.add(path)
-  await writeFile(path, new Uint8Array(await api.get(route`/media/${mediaKey}`, { responseType: 'arraybuffer', timeout: 0 })))
+  await downloadFile(path, mediaSource(mediaKey)).catch(async (error) => {
+    // The downloader gives no reason fit to show. If the server is the reason, this throws one.
+    await api.get(route`/media/${mediaKey}`, { headers: { Range: 'bytes=0-0' } })
+    throw error
+  })
 }
 
 /** The path of an asset's kept file. A post's or a track's file is downloaded into the draft once. */
@@ -87,5 +92,7 @@ export async function sweepFiles (draftId, neededAssets) {
   const paths = await listFolder(mediaFolder(draftId))
   const needed = new Set(neededAssets().map((asset) => placeOf(draftId, asset)))
   needed.forEach((path) => newcomers.delete(path))
-  await Promise.all(paths.filter((path) => !needed.has(path) && !newcomers.has(path)).map((path) => removeFile(path)))
+  // By prefix, to spare a download's unfinished file too.
+  const spared = [...needed, ...newcomers]
+  await Promise.all(paths.filter((path) => !spared.some((start) => path.startsWith(start))).map((path) => removeFile(path)))
 }

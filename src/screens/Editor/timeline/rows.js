@@ -1,5 +1,4 @@
 import { EFFECTS } from '@sotto/core/edit/effects'
-import { FILTERS } from '@sotto/core/edit/filters'
 import { spanOf } from '@sotto/core/edit/spans'
 import { TOUCH_TARGET } from '../../../consts'
 import { boxOf } from './sizes'

@@ -13,7 +13,7 @@ import { scaleAtom } from './view'
 const NARROWEST_PX = 144
 
 const lanesOf = ({ filter, background, music, takes }) => [
-  filter && { toolId: 'filter', color: 'look', icon: 'color-filter', title: `Filter: ${FILTERS[filter].label}` },
+  filter && { toolId: 'filters', color: 'look', icon: 'color-filter', title: `Filter: ${FILTERS[filter].label}` },
   background && { toolId: 'background', color: 'look', icon: 'color-fill', title: `Background ${background.type === 'image' ? 'photo' : 'colour'}` },
   !music && { toolId: 'music', color: 'vacant', icon: 'musical-notes', title: 'Add music' },
   !takes.length && { toolId: 'voiceover', color: 'vacant', icon: 'mic', title: 'Add a voiceover' }

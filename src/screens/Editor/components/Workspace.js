@@ -7,7 +7,6 @@ import SourceTiles from '../clips/SourceTiles'
 import { useDraft } from '../hooks/useDraft'
 import { useLostSources } from '../hooks/useLostSources'
 import { useShortcuts } from '../hooks/useShortcuts'
-import Preview from '../preview'
 import PreviewSound from '../sound/PreviewSound'
 import { projectAtom } from '../state'
 import Bench from './Bench'
@@ -38,7 +37,7 @@ function OpenDraft ({ draftId }) {
     <>
       <Header draftId={draftId} canGoOn={hasClips && !lostSources.length} />
       <Warnings lostSources={lostSources} />
-      {hasClips ? <><View style={styles.stage}>{isFocused && <Preview />}</View><Bench /></> : <FirstClip />}
+      {hasClips ? <><View style={styles.stage} /><Bench /></> : <FirstClip />}
       {isFocused && <PreviewSound />}
     </>
   )

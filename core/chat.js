@@ -8,6 +8,8 @@ export const UPLOAD_KINDS = { image: 'image', video: 'video', file: 'file', voic
 /** How many bars a voice message's waveform has. */
 export const VOICE_BARS = 32
 
+export const DELETED_USER = { handle: null, displayName: 'Deleted user', avatarKey: null }
+
 const id = z.guid().toLowerCase()
 
 const { groupMembers } = COUNT_LIMITS

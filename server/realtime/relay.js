@@ -16,7 +16,8 @@ const listeningSessions = sql`array(
 function address (db, notices) {
   const each = (field) => notices.map((notice) => notice[field])
   return db.rows(sql`
-    select ${listeningSessions} as session_ids, ${messageColumns}
+    select ${listeningSessions} as session_ids, ${messageColumns},
+      (select joined_after from conversation_members where conversation_id = notice.conversation_id and user_id = notice.user_id)
     from unnest(
       ${each('event')}::text[], ${each('conversationId')}::uuid[], ${each('messageId')}::uuid[],
       ${each('userId')}::uuid[], ${each('leaverId')}::uuid[]
@@ -25,9 +26,9 @@ function address (db, notices) {
     order by notice.turn`)
 }
 
-function payloadOf (settings, { event, leaverId, ...ids }, message) {
-  if (event === 'message:new') return presentMessage(settings, message)
-  return event === 'read' ? { ...ids, position: message.position } : ids
+function payloadOf (settings, { event, leaverId, ...ids }, row) {
+  if (event === 'message:new') return presentMessage(settings, row)
+  return event === 'read' ? { ...ids, fromPosition: row.joinedAfter + 1, position: row.position } : ids
 }
 
 /** Gives a function that emits notices to this process's sockets, in order. Those that pile up share one query. */
@@ -36,9 +37,9 @@ export function createRelay (io, { db, settings, log }, onGap) {
   let isBusy = false
 
   async function emit (notices) {
-    for (const [index, { sessionIds, ...message }] of (await address(db, notices)).entries()) {
+    for (const [index, row] of (await address(db, notices)).entries()) {
       // An empty list of rooms would mean everyone.
-      if (sessionIds.length) io.to(sessionIds).emit(notices[index].event, payloadOf(settings, notices[index], message))
+      if (row.sessionIds.length) io.to(row.sessionIds).emit(notices[index].event, payloadOf(settings, notices[index], row))
     }
   }
 

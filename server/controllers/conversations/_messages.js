@@ -1,9 +1,8 @@
+import { DELETED_USER } from '@sotto/core/chat'
 import sql from 'sql-template-tag'
 import { seatSeesMember } from '../../access/chats.js'
 import { seal, unseal } from '../../sealing.js'
 import { memberCard } from '../users/_present.js'
-
-const DELETED_USER = { handle: null, displayName: 'Deleted user', avatarKey: null }
 
 export const sealContent = ({ encryptionKey }, messageId, content) => seal(encryptionKey, JSON.stringify(content), `message ${messageId}`)
 
@@ -19,9 +18,10 @@ export const readByColumn = sql`array(
     and message.position between reader.joined_after + 1 and reader.read_position and ${seatSeesMember(sql`reader.user_id`)}
   ) as read_by`
 
-export function presentMessage ({ encryptionKey }, { sealedContent, readBy = [], ...row }) {
-  const { text, attachment } = JSON.parse(unseal(encryptionKey, sealedContent, `message ${row.id}`))
-  const message = { ...row, text, attachment, readBy }
-  if (row.sender.handle) return message
-  return { ...message, sender: { id: row.senderId, ...DELETED_USER }, attachment: attachment && { type: attachment.type, key: null } }
+export function presentMessage ({ encryptionKey }, row) {
+  const { id, conversationId, position, senderId, sender, clientId, createdAt, readBy = [] } = row
+  const { text, attachment } = JSON.parse(unseal(encryptionKey, row.sealedContent, `message ${id}`))
+  const message = { id, conversationId, position, senderId, sender, clientId, createdAt, readBy, text, attachment }
+  if (sender.handle) return message
+  return { ...message, sender: { ...DELETED_USER, id: senderId }, attachment: attachment && { type: attachment.type, key: null } }
 }

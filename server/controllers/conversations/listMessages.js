@@ -6,7 +6,7 @@ import { idParams, operation } from '../../http/operation.js'
 import { messageColumns, presentMessage, readByColumn } from './_messages.js'
 import { NO_CHAT } from './_present.js'
 
-const PAGE_SIZE = 50
+const PAGE_SIZE = 30
 
 const SCANS = {
   before: (position) => sql`message.position < ${position} order by message.position desc`,

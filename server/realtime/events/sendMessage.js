@@ -2,7 +2,7 @@ import { newMessageSchema } from '@sotto/core/chat'
 import { randomUUID } from 'node:crypto'
 import sql from 'sql-template-tag'
 import { canWriteInChat, chatsOf } from '../../access/chats.js'
-import { sealContent } from '../../controllers/conversations/_messages.js'
+import { messageColumns, presentMessage, sealContent } from '../../controllers/conversations/_messages.js'
 import { NO_CHAT } from '../../controllers/conversations/_present.js'
 import { found, noSession, refused } from '../../errors.js'
 import { attach, discardMedia } from '../../media/attachments.js'
@@ -27,11 +27,11 @@ async function insertMessage (queries, context, attachment) {
       update conversations chat set last_position = last_position + 1
       where chat.id = ${conversationId} and ${canWriteInChat(userId)} and exists (select from sessions where id = ${sessionId})
       returning chat.id, chat.last_position)
-    insert into messages (id, conversation_id, position, sender_id, client_id, sealed_content)
+    insert into messages as message (id, conversation_id, position, sender_id, client_id, sealed_content)
     select ${id}, turn.id, turn.last_position, ${userId}, ${clientId}, ${sealContent(settings, id, { text: text || null, attachment })}
     from turn on conflict (sender_id, client_id) do nothing
-    returning ${announce({ event: 'message:new', conversationId, messageId: id })}`)
-  if (stored) return { id }
+    returning ${messageColumns}, ${announce({ event: 'message:new', conversationId, messageId: id })}`)
+  if (stored) return stored
   await requireWritable(queries, context)
   throw refused(CANNOT_SEND)
 }
@@ -43,21 +43,25 @@ async function storeMessage (context) {
   await requireWritable(db, context)
   const attachment = await prepareAttachment(context, body.attachment)
   return db.transaction(async (tx) => {
-    const { id } = await insertMessage(tx, context, attachment)
-    await attach(tx, { ownerId: userId, keys: [attachment.key, attachment.thumbKey].filter(Boolean), type: 'message', id })
+    const stored = await insertMessage(tx, context, attachment)
+    await attach(tx, { ownerId: userId, keys: [attachment.key, attachment.thumbKey].filter(Boolean), type: 'message', id: stored.id })
     await discardMedia(tx, sql`key = ${body.attachment.key} and attached_id is null`)
-    return { id }
+    return stored
   })
+}
+
+// A message sent again fails in one of several ways: its clientId is taken, its upload is spent, its sender has left.
+async function findFirstCopy ({ db, userId, body }, error) {
+  const first = await db.row(sql`select ${messageColumns} from messages message where sender_id = ${userId} and client_id = ${body.clientId}`)
+  if (!first || error.status === 401) throw error
+  return first
 }
 
 export default {
   event: 'message:send',
   body: newMessageSchema,
-  // A message sent again fails in one of several ways: its clientId is taken, its upload is spent, its sender has left.
-  run: (context) => storeMessage(context).catch(async (error) => {
-    const { db, userId, body } = context
-    const first = await db.row(sql`select id from messages where sender_id = ${userId} and client_id = ${body.clientId}`)
-    if (!first) throw error
-    return first
-  })
+  async run (context) {
+    const stored = await storeMessage(context).catch((error) => findFirstCopy(context, error))
+    return { id: stored.id, message: presentMessage(context.settings, stored) }
+  }
 }

@@ -1,5 +1,27 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import { chatsQuery } from '../../api/chats'
+import OfflineBanner from '../../components/OfflineBanner'
+import PagedList from '../../components/PagedList'
 import Screen from '../../components/Screen'
+import IconButton from '../../components/ui/IconButton'
+import ChatRow from './components/ChatRow'
+
+const startChat = () => router.push('/chat/new')
+
+const EMPTY = {
+  icon: 'chatbubbles-outline',
+  title: 'No chats yet',
+  message: 'Write to a friend, or bring several together in a group.',
+  actions: [{ title: 'Start a chat', onPress: startChat }]
+}
 
 export default function Chats () {
-  return <Screen isTab title='Chats' />
+  const chats = useInfiniteQuery(chatsQuery)
+  return (
+    <Screen isTab title='Chats' right={<IconButton icon='create-outline' label='New chat' onPress={startChat} />}>
+      <OfflineBanner isFetching={chats.isFetching} />
+      <PagedList query={chats} empty={EMPTY} renderItem={({ item }) => <ChatRow chat={item} />} />
+    </Screen>
+  )
 }

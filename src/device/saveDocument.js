@@ -1,0 +1,27 @@
+import { Refusal } from '@sotto/core/limits'
+import { Directory, File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+import { authHeaders } from '../api/client'
+import { mediaUrl } from '../api/media'
+import { sessionAtom, store } from '../state'
+
+// A file name holds 255 bytes, and a character takes up to four.
+const LONGEST_NAME = 63
+
+// The sender chose the name, so it must not be able to name a folder or break the file's address.
+function safeName (name) {
+  const characters = [...name.replace(/[\p{Cc}\p{Cf}/\\:*?"<>|[\]^]/gu, '_').replace(/^\.*$/, 'Document')]
+  return characters.length > LONGEST_NAME ? [...characters.slice(0, LONGEST_NAME - 12), ...characters.slice(-12)].join('') : characters.join('')
+}
+
+/** Downloads a stored document and offers it to the system, to save or open. Only the latest download stays on the device. */
+export async function saveDocument ({ key, name }) {
+  const folder = new Directory(Paths.document, store.get(sessionAtom).userId, 'document')
+  if (folder.exists) folder.delete()
+  folder.create({ intermediates: true })
+  const file = new File(folder, safeName(name))
+  await File.downloadFileAsync(mediaUrl(key), file, { headers: authHeaders() }).catch((cause) => {
+    throw new Refusal('That document couldn’t be downloaded. Try again.', { cause })
+  })
+  await shareAsync(file.uri, { dialogTitle: name })
+}

@@ -2,9 +2,12 @@ import * as z from 'zod'
 import { TEXT_LIMITS } from './limits.js'
 import { boundedText } from './text.js'
 
-export const roomSchema = z.object({
+export const roomTextSchema = z.object({
   name: boundedText(TEXT_LIMITS.roomName),
-  description: boundedText(TEXT_LIMITS.roomDescription),
+  description: boundedText(TEXT_LIMITS.roomDescription)
+})
+
+export const roomSchema = roomTextSchema.extend({
   visibility: z.enum(['private', 'public']),
   canViewMedia: z.enum(['members', 'anyone']),
   canComment: z.enum(['members', 'admins', 'off']),

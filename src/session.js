@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { clearCachedLists } from './api/queryClient'
+import { removeFolder } from './device/files'
 import { readSecret, removeSecret, writeSecret } from './device/secrets'
 import { sessionAtom, store } from './state'
 
@@ -30,3 +31,12 @@ export async function beginSession ({ userId, token, phrase, isConfirmed }) {
 export const confirmSession = () => saveSession({ ...store.get(sessionAtom), isConfirmed: true })
 
 export const readPhrase = () => readSecret('phrase')
+
+/** Ends the session by `tellServer`, then erases all that this device holds for the member. */
+export async function leaveDevice (tellServer) {
+  const { userId } = store.get(sessionAtom)
+  await tellServer()
+  store.set(sessionAtom, null)
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${userId}/`))
+  await Promise.all([removeFolder(userId), ...keys.map((key) => AsyncStorage.removeItem(key))])
+}

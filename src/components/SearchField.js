@@ -1,4 +1,3 @@
-import { TEXT_LIMITS } from '@sotto/core/limits'
 import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { SECRET_INPUT } from '../consts'
@@ -16,7 +15,6 @@ export default function SearchField ({ onSearch, ...props }) {
   return (
     <TextField
       value={text}
-      maxLength={TEXT_LIMITS.search.max}
       enterKeyHint='search'
       onChangeText={setText}
       style={styles.field}

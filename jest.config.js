@@ -1,4 +1,7 @@
-const UNTRANSPILED = ['(jest-)?react-native', '@react-native', 'expo', '@expo', '@shopify', 'standard-navigation', 'uuid', 'unicode-segmenter']
+const UNTRANSPILED = [
+  '(jest-)?react-native', '@react-native', 'expo', '@expo', '@shopify', 'standard-navigation',
+  'uuid', 'unicode-segmenter', 'mediabunny'
+]
 
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,

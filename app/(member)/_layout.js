@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router'
+import { useLiveChats } from '../../src/hooks/useLiveChats'
 
 export default function MemberLayout () {
+  useLiveChats()
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name='(tabs)' />

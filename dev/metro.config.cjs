@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const path = require('node:path')
+const { resolver: { assetExts } } = require('../metro.config.cjs')
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] }
+const config = getDefaultConfig(__dirname)
+
+module.exports = { ...config, resolver: { ...config.resolver, assetExts }, watchFolders: [path.dirname(__dirname)] }

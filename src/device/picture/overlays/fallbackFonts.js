@@ -1,0 +1,2 @@
+/** On a phone, Skia finds whatever our fonts lack among the system's. */
+export const fallbackFontsFor = async () => []

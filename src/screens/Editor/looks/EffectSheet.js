@@ -1,0 +1,64 @@
+import { DEFAULT_EFFECT_MS, EFFECTS } from '@sotto/core/edit/effects'
+import { frameStartMs } from '@sotto/core/edit/format'
+import { addToLane } from '@sotto/core/edit/operations/lanes'
+import { setEffect } from '@sotto/core/edit/operations/looks'
+import { changeItem } from '@sotto/core/edit/project'
+import { durationOf, frameCountOf } from '@sotto/core/edit/timeline'
+import { useAtomValue } from 'jotai'
+import SliderRow from '../../../components/ui/SliderRow'
+import { store } from '../../../state'
+import ToolSheet from '../components/ToolSheet'
+import { applyEdit, clock, commitEdit, editAtom, previewEdit } from '../state'
+import Hint from './Hint'
+import LookTiles from './LookTiles'
+import { audition } from './playhead'
+import { playheadFrame, tileProject } from './tileProject'
+
+const LENGTH_MS = { step: 100, max: 5000 }
+const MARGIN_MS = 300
+const FRAMES_IN = 6
+
+function variantOf (project, type) {
+  const startFrame = Math.max(0, playheadFrame(project) - FRAMES_IN)
+  const plain = tileProject(project)
+  return {
+    project: type ? addToLane(plain, 'effects', { type, durationMs: DEFAULT_EFFECT_MS }, frameStartMs(startFrame)) : plain,
+    frameNumber: Math.min(startFrame + FRAMES_IN, frameCountOf(project.clips) - 1)
+  }
+}
+
+function playEffect (id) {
+  const { effects, clips } = store.get(editAtom)
+  const effect = effects.find((item) => item.id === id)
+  if (!effect) return
+  const toMs = Math.min(effect.atMs + effect.durationMs + MARGIN_MS, durationOf(clips))
+  audition({ fromMs: effect.atMs - MARGIN_MS, toMs, restMs: effect.atMs })
+}
+
+/** The first choice adds an effect with this `id` at the playhead, and later ones change it. */
+export default function EffectSheet ({ id }) {
+  const effect = useAtomValue(editAtom).effects.find((item) => item.id === id)
+  const choose = (type) => applyEdit((project) => setEffect(project, { id, type }, clock.now())) && playEffect(id)
+  function settle () {
+    commitEdit()
+    playEffect(id)
+  }
+  return (
+    <ToolSheet title='Effects'>
+      <LookTiles label='Effect' catalogue={EFFECTS} value={effect?.type ?? null} variantOf={variantOf} onChoose={choose} />
+      {!effect && <Hint>An effect starts at the playhead. You can move it on the timeline afterwards.</Hint>}
+      {effect && (
+        <SliderRow
+          label='Length'
+          value={effect.durationMs}
+          valueText={`${(effect.durationMs / 1000).toFixed(1)} s`}
+          min={LENGTH_MS.step}
+          max={Math.max(LENGTH_MS.max, effect.durationMs)}
+          step={LENGTH_MS.step}
+          onChange={(durationMs) => previewEdit((project) => changeItem(project, 'effects', id, { durationMs }))}
+          onSettle={settle}
+        />
+      )}
+    </ToolSheet>
+  )
+}

@@ -1,11 +1,10 @@
 import pLimit from 'p-limit'
+import { withSpareDecoder } from './spareDecoder'
 
 const SHORT_SIDE = 160
-const IDLE_MS = 250
 
 const oneAtATime = pLimit(1)
 const video = Object.assign(document.createElement('video'), { muted: true, playsInline: true, preload: 'auto' })
-let idleTimer
 
 function shrink (picture, width, height) {
   if (!width) throw new Error('This browser can’t decode the picture')
@@ -25,15 +24,14 @@ function releaseDecoder () {
   video.load()
 }
 
-/** A small still of a video at a time. All stills share one decoder, which is let go when none is waiting. */
-export const frameUri = (uri, ms) => oneAtATime(async () => {
-  clearTimeout(idleTimer)
+/** A small still of a video at a time. Its decoder is borrowed from the preview, and let go at once. */
+export const frameUri = (uri, ms) => withSpareDecoder(async () => {
   try {
-    if (video.src !== uri || video.error) await setAndAwait({ src: uri }, 'onloadedmetadata')
+    await setAndAwait({ src: uri }, 'onloadedmetadata')
     if (video.videoWidth) await setAndAwait({ currentTime: (ms + 1) / 1000 }, 'onseeked')
     return shrink(video, video.videoWidth, video.videoHeight)
   } finally {
-    idleTimer = setTimeout(releaseDecoder, IDLE_MS)
+    releaseDecoder()
   }
 })
 

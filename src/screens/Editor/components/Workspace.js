@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router'
 import { atom, useAtomValue } from 'jotai'
 import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import QueryFallback from '../../../components/QueryFallback'
 import BlankState from '../../../components/ui/BlankState'
 import SourceTiles from '../clips/SourceTiles'
 import { useDraft } from '../hooks/useDraft'
 import { useLostSources } from '../hooks/useLostSources'
 import { useShortcuts } from '../hooks/useShortcuts'
+import Preview from '../preview'
 import PreviewSound from '../sound/PreviewSound'
 import { projectAtom } from '../state'
 import Bench from './Bench'
@@ -34,12 +36,12 @@ function OpenDraft ({ draftId }) {
   const lostSources = useLostSources(draftId)
   useShortcuts(isFocused)
   return (
-    <>
+    <KeyboardAvoidingView behavior='padding' style={styles.fill}>
       <Header draftId={draftId} canGoOn={hasClips && !lostSources.length} />
       <Warnings lostSources={lostSources} />
-      {hasClips ? <><View style={styles.stage} /><Bench /></> : <FirstClip />}
+      {hasClips ? <><View style={styles.fill}>{isFocused && <Preview />}</View><Bench /></> : <FirstClip />}
       {isFocused && <PreviewSound />}
-    </>
+    </KeyboardAvoidingView>
   )
 }
 
@@ -50,7 +52,7 @@ export default function Workspace ({ draftId }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, minHeight: 0 },
+  fill: { flex: 1, minHeight: 0 },
   sources: { paddingBottom: 32 },
   close: { margin: 4 }
 })

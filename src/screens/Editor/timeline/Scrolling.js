@@ -9,7 +9,7 @@ import { scaleAtom, scrollPx } from './view'
 export function Scrolling ({ children }) {
   const width = useAtomValue(durationAtom) * useAtomValue(scaleAtom)
   const scrolled = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollPx.get() }] }))
-  return <Animated.View style={[styles.layer, { width }, scrolled]}>{children}</Animated.View>
+  return <Animated.View pointerEvents='box-none' style={[styles.layer, { width }, scrolled]}>{children}</Animated.View>
 }
 
 const LABEL_ROOM = 96
@@ -24,4 +24,4 @@ export function Sticky ({ box: { left, width }, style, children }) {
   return <Animated.View style={[style, stuck]}>{children}</Animated.View>
 }
 
-const styles = StyleSheet.create({ layer: { position: 'absolute', top: 0, bottom: 0, left: '50%', pointerEvents: 'box-none' } })
+const styles = StyleSheet.create({ layer: { position: 'absolute', top: 0, bottom: 0, left: '50%' } })

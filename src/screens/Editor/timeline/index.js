@@ -18,7 +18,7 @@ import { followClock, scaleAtom } from './view'
 function SnapGuide () {
   const styles = useStyles()
   const [guideMs, scale] = [useAtomValue(guideAtom), useAtomValue(scaleAtom)]
-  return <Scrolling>{guideMs !== null && <View style={[styles.guide, { left: guideMs * scale }]} />}</Scrolling>
+  return guideMs !== null && <Scrolling><View style={[styles.guide, { left: guideMs * scale }]} /></Scrolling>
 }
 
 function letGo () {

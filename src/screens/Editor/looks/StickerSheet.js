@@ -6,10 +6,9 @@ import QueryFallback from '../../../components/QueryFallback'
 import Touchable from '../../../components/ui/Touchable'
 import { feelTap } from '../../../device/haptics'
 import { usePictureKit } from '../../../hooks/usePictureKit'
-import { store } from '../../../state'
 import { newId } from '../../../utils/newId'
 import ToolSheet from '../components/ToolSheet'
-import { applyEdit, clock, closeSheet, selectionAtom } from '../state'
+import { applyEdit, clock, closeSheet, select } from '../state'
 import Hint from './Hint'
 import { useOverlayInView } from './playhead'
 import SheetInput from './SheetInput'
@@ -17,7 +16,7 @@ import SheetInput from './SheetInput'
 function place (content, id = newId()) {
   if (!applyEdit((project) => setOverlay(project, { id, type: 'sticker', content }, clock.now()))) return
   feelTap()
-  store.set(selectionAtom, { list: 'overlays', id })
+  select({ list: 'overlays', id })
   closeSheet()
 }
 

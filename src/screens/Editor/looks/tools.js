@@ -3,7 +3,7 @@ import { slotsOf } from '@sotto/core/edit/timeline'
 import { store } from '../../../state'
 import { newId } from '../../../utils/newId'
 import { notify } from '../../../utils/notify'
-import { applyEdit, clock, openSheet, projectAtom, selectionAtom } from '../state'
+import { applyEdit, clock, openSheet, projectAtom, select } from '../state'
 import ArrangeSheet from './ArrangeSheet'
 import BackgroundSheet from './BackgroundSheet'
 import EffectSheet from './EffectSheet'
@@ -33,7 +33,7 @@ function openNearestCut () {
 
 function duplicate (id) {
   const copyId = newId()
-  if (applyEdit((project) => duplicateOverlay(project, id, copyId))) store.set(selectionAtom, { list: 'overlays', id: copyId })
+  if (applyEdit((project) => duplicateOverlay(project, id, copyId))) select({ list: 'overlays', id: copyId })
 }
 
 const STILL_TOOLS = [

@@ -11,7 +11,7 @@ import { TOUCH_TARGET } from '../../../consts'
 import { store } from '../../../state'
 import { RADIUS, themedStyles } from '../../../theme'
 import { arrange, editText } from '../looks/tools'
-import { applyEdit, closeSheet, commitEdit, selectionAtom } from '../state'
+import { applyEdit, closeSheet, commitEdit, select } from '../state'
 import { gripOverlay, letGo, NO_MOVE } from './grips'
 import { selectedOverlayAtom } from './state'
 
@@ -55,7 +55,7 @@ const arrangeSelected = () => arrange(store.get(selectedOverlayAtom).id)
 function remove (id) {
   commitEdit()
   closeSheet()
-  store.set(selectionAtom, null)
+  select(null)
   applyEdit((project) => removeFromLane(project, 'overlays', id))
 }
 

@@ -5,7 +5,7 @@ import { slotAt } from '@sotto/core/edit/timeline'
 import { clamp } from '@sotto/core/numbers'
 import { feelTick } from '../../../device/haptics'
 import { store } from '../../../state'
-import { clock, commitEdit, previewEdit, projectAtom, selectionAtom } from '../state'
+import { clock, commitEdit, previewEdit, projectAtom, select } from '../state'
 import { NO_SNAPS, selectedOverlayAtom, shownOverlaysAtom, snapsAtom } from './state'
 
 /*
@@ -54,7 +54,7 @@ export function letGo () {
 
 export function gripOverlay ({ id, x, y, scale, rotation }) {
   takeHold()
-  store.set(selectionAtom, { list: 'overlays', id })
+  select({ list: 'overlays', id })
   return (move) => {
     const pose = boundedPose({ x: x + move.x, y: y + move.y, scale: scale * move.scale, rotation: rotation + move.rotation })
     previewEdit((project) => changeItem(project, 'overlays', id, snapped(pose, move)))

@@ -1,7 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler'
 import { store } from '../../../state'
 import { editText } from '../looks/tools'
-import { selectionAtom } from '../state'
+import { select } from '../state'
 import { gripFraming, gripOverlay, letGo, NO_MOVE, overlayAt } from './grips'
 import { selectedOverlayAtom } from './state'
 
@@ -9,7 +9,7 @@ const TAP_SLOP = 4
 
 function tapAt (place) {
   const [overlay, selected] = [overlayAt(place), store.get(selectedOverlayAtom)]
-  if (overlay !== selected) store.set(selectionAtom, overlay ? { list: 'overlays', id: overlay.id } : null)
+  if (overlay !== selected) select(overlay ? { list: 'overlays', id: overlay.id } : null)
   else if (overlay?.type === 'text') editText(overlay.id)
 }
 

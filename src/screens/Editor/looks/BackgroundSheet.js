@@ -3,16 +3,18 @@ import { backgroundColorOf, panesOf } from '@sotto/core/edit/layout'
 import { setBackgroundImage } from '@sotto/core/edit/operations/looks'
 import { useAtomValue } from 'jotai'
 import { useState } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Button from '../../../components/ui/Button'
 import { pickFromLibrary } from '../../../device/library'
 import { importAsset } from '../../../drafts/assets'
 import { store } from '../../../state'
 import { notifyFailure } from '../../../utils/notify'
+import SheetBody from '../components/SheetBody'
 import ToolSheet from '../components/ToolSheet'
 import { applyEdit, draftIdAtom, projectAtom } from '../state'
-import Hint from './Hint'
 import Swatches from './Swatches'
+
+const HINTS = { shown: 'It shows around clips that don’t fill the frame.', hidden: 'Your clips fill the frame, so none of it shows yet.' }
 
 const showsBackground = ({ clips, assets }) => clips.some((clip) => {
   const [{ box }, partner] = panesOf(clip, (part) => assets[part.assetId], FRAME)
@@ -42,16 +44,11 @@ export default function BackgroundSheet () {
   )
   return (
     <ToolSheet title='Background' accessory={photoButton}>
-      <ScrollView>
+      <SheetBody hint={showsBackground(project) ? HINTS.shown : HINTS.hidden}>
         <Swatches value={hasPhoto ? null : backgroundColorOf(project)} onChoose={chooseColor} style={styles.swatches} />
-        <Hint>
-          {showsBackground(project)
-            ? 'It shows around clips that don’t fill the frame.'
-            : 'Your clips fill the frame, so none of it shows yet.'}
-        </Hint>
-      </ScrollView>
+      </SheetBody>
     </ToolSheet>
   )
 }
 
-const styles = StyleSheet.create({ swatches: { flexWrap: 'wrap', alignSelf: 'center', maxWidth: 352, rowGap: 8, paddingVertical: 16 } })
+const styles = StyleSheet.create({ swatches: { flexWrap: 'wrap', alignSelf: 'center', maxWidth: 352, rowGap: 8, paddingVertical: 8 } })

@@ -5,11 +5,13 @@ import { setEffect } from '@sotto/core/edit/operations/looks'
 import { changeItem } from '@sotto/core/edit/project'
 import { durationOf, frameCountOf } from '@sotto/core/edit/timeline'
 import { useAtomValue } from 'jotai'
+import { StyleSheet } from 'react-native'
 import SliderRow from '../../../components/ui/SliderRow'
+import Text from '../../../components/ui/Text'
 import { store } from '../../../state'
+import SheetBody from '../components/SheetBody'
 import ToolSheet from '../components/ToolSheet'
 import { applyEdit, clock, commitEdit, editAtom, previewEdit } from '../state'
-import Hint from './Hint'
 import LookTiles from './LookTiles'
 import { audition } from './playhead'
 import { playheadFrame, tileProject } from './tileProject'
@@ -45,20 +47,25 @@ export default function EffectSheet ({ id }) {
   }
   return (
     <ToolSheet title='Effects'>
-      <LookTiles label='Effect' catalogue={EFFECTS} value={effect?.type ?? null} variantOf={variantOf} onChoose={choose} />
-      {!effect && <Hint>An effect starts at the playhead. You can move it on the timeline afterwards.</Hint>}
-      {effect && (
-        <SliderRow
-          label='Length'
-          value={effect.durationMs}
-          valueText={`${(effect.durationMs / 1000).toFixed(1)} s`}
-          min={LENGTH_MS.step}
-          max={Math.max(LENGTH_MS.max, effect.durationMs)}
-          step={LENGTH_MS.step}
-          onChange={(durationMs) => previewEdit((project) => changeItem(project, 'effects', id, { durationMs }))}
-          onSettle={settle}
-        />
-      )}
+      <SheetBody>
+        <LookTiles label='Effect' catalogue={EFFECTS} value={effect?.type ?? null} variantOf={variantOf} onChoose={choose} />
+        {!effect && <Text variant='detail' tone='muted' style={styles.hint}>Pick one to add it at the playhead.</Text>}
+        {effect && (
+          <SliderRow
+            label='Length'
+            value={effect.durationMs}
+            valueText={`${(effect.durationMs / 1000).toFixed(1)} s`}
+            min={LENGTH_MS.step}
+            max={Math.max(LENGTH_MS.max, effect.durationMs)}
+            step={LENGTH_MS.step}
+            onChange={(durationMs) => previewEdit((project) => changeItem(project, 'effects', id, { durationMs }))}
+            onSettle={settle}
+          />
+        )}
+      </SheetBody>
     </ToolSheet>
   )
 }
+
+// As tall as the slider that takes its place, so the tiles hold still.
+const styles = StyleSheet.create({ hint: { padding: 12, textAlign: 'center' } })

@@ -1,8 +1,8 @@
 import { FILTERS } from '@sotto/core/edit/filters'
 import { useAtomValue } from 'jotai'
+import SheetBody from '../components/SheetBody'
 import ToolSheet from '../components/ToolSheet'
 import { applyEdit, projectAtom } from '../state'
-import Hint from './Hint'
 import LookTiles from './LookTiles'
 import { playheadFrame, tileProject } from './tileProject'
 
@@ -14,8 +14,9 @@ export default function FilterSheet () {
   const { filter, kind } = useAtomValue(projectAtom)
   return (
     <ToolSheet title='Filters'>
-      <LookTiles label='Filter' catalogue={FILTERS} value={filter} variantOf={variantOf} onChoose={choose} />
-      <Hint>A filter colours {kind === 'photo' ? 'the photo' : 'every clip'}. Text and stickers keep their own colours.</Hint>
+      <SheetBody hint={`It colours ${kind === 'photo' ? 'the photo' : 'every clip'}, but not text or stickers.`}>
+        <LookTiles label='Filter' catalogue={FILTERS} value={filter} variantOf={variantOf} onChoose={choose} />
+      </SheetBody>
     </ToolSheet>
   )
 }

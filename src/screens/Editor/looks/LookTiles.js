@@ -69,7 +69,7 @@ export default function LookTiles ({ label, catalogue, value, variantOf, onChoos
 
 const useStyles = themedStyles((theme) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
-  tiles: { flexDirection: 'row', gap: TILE.gap, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 12 },
+  tiles: { flexDirection: 'row', gap: TILE.gap, paddingHorizontal: 12 },
   tile: { width: TILE.width, alignItems: 'center', gap: 4 },
   ring: { width: TILE.width, height: TILE.height, padding: 2, borderWidth: 2, borderRadius: RADIUS.card, borderColor: theme.clear },
   selected: { borderColor: theme.accent },

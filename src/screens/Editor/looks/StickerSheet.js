@@ -3,13 +3,13 @@ import { setOverlay } from '@sotto/core/edit/operations/looks'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import QueryFallback from '../../../components/QueryFallback'
+import Text from '../../../components/ui/Text'
 import Touchable from '../../../components/ui/Touchable'
 import { feelTap } from '../../../device/haptics'
 import { usePictureKit } from '../../../hooks/usePictureKit'
 import { newId } from '../../../utils/newId'
 import ToolSheet from '../components/ToolSheet'
 import { applyEdit, clock, closeSheet, select } from '../state'
-import Hint from './Hint'
 import { useOverlayInView } from './playhead'
 import SheetInput from './SheetInput'
 
@@ -29,7 +29,7 @@ function StickerGrid ({ kit: { findStickers, StickerIcon }, search, onChoose }) 
       keyboardShouldPersistTaps='handled'
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.grid}
-      ListEmptyComponent={<Hint>No sticker matches that. Try “love”, “food” or “party”.</Hint>}
+      ListEmptyComponent={<Text variant='detail' tone='muted' style={styles.empty}>No sticker matches that. Try “love” or “food”.</Text>}
       renderItem={({ item: name }) => (
         <Touchable label={name} onPress={() => onChoose(name)} style={styles.sticker}><StickerIcon name={name} size={44} /></Touchable>
       )}
@@ -51,6 +51,7 @@ export default function StickerSheet ({ id }) {
 }
 
 const styles = StyleSheet.create({
+  empty: { padding: 24, textAlign: 'center' },
   grid: { padding: 8 },
   sticker: { height: 60, alignItems: 'center', justifyContent: 'center' }
 })

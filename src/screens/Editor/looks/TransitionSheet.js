@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import Button from '../../../components/ui/Button'
 import IconButton from '../../../components/ui/IconButton'
 import Text from '../../../components/ui/Text'
+import SheetBody from '../components/SheetBody'
 import ToolSheet from '../components/ToolSheet'
 import { applyEdit, clock, closeSheet, projectAtom } from '../state'
 import LookTiles from './LookTiles'
@@ -33,7 +34,7 @@ function Choices ({ cuts, index, onStep }) {
   }
 
   return (
-    <>
+    <SheetBody>
       <LookTiles key={id} label='Transition' catalogue={TRANSITIONS} value={transition} variantOf={variantOf} onChoose={choose} />
       {cuts.length > 1 && (
         <View style={styles.cuts}>
@@ -50,7 +51,7 @@ function Choices ({ cuts, index, onStep }) {
           />
         </View>
       )}
-    </>
+    </SheetBody>
   )
 }
 

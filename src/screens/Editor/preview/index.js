@@ -42,8 +42,7 @@ function Fitted ({ project, space }) {
 export default function Preview () {
   const project = useAtomValue(projectAtom)
   const [space, setSpace] = useState(null)
-  // In a browser, a covered screen measures nothing.
-  const measure = ({ nativeEvent: { layout } }) => layout.width && setSpace({ width: layout.width, height: layout.height })
+  const measure = ({ nativeEvent: { layout } }) => setSpace({ width: layout.width, height: layout.height })
   return (
     <View onLayout={measure} style={styles.space}>
       {space && project.clips.length > 0 && <Fitted project={project} space={space} />}

@@ -23,8 +23,11 @@ export const canWriteInChat = (member) => sql`(
 
 export const canManageChat = (member) => sql`(chat.admin_id is not distinct from ${member})`
 
-/** Whether the seat's member sees another member of the chat: their name, typing and receipts. */
+/** Whether the seat's member sees what another does in the chat: their messages, typing and receipts. */
 export const seatSeesMember = (member) => sql`(not ${isBlocked(sql`seat.user_id`, member)})`
+
+/** An admin sees every name, or blocking the admin would make a member impossible to remove. */
+export const seatListsMember = (member) => sql`(${canManageChat(sql`seat.user_id`)} or ${seatSeesMember(member)})`
 
 export const seatSeesMessage = sql`(
   message.conversation_id = seat.conversation_id and message.position > seat.joined_after

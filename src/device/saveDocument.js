@@ -1,12 +1,11 @@
 import { Refusal } from '@sotto/core/limits'
-import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-import { authHeaders } from '../api/client'
-import { mediaUrl } from '../api/media'
+import { mediaSource } from '../api/media'
 import { sessionAtom, store } from '../state'
+import { downloadFile, fileUri, removeFolder } from './files'
 
 // A file name holds 255 bytes, and a character takes up to four.
-const LONGEST_NAME = 63
+const LONGEST_NAME = 62
 
 // The sender chose the name, so it must not be able to name a folder or break the file's address.
 function safeName (name) {
@@ -16,12 +15,11 @@ function safeName (name) {
 
 /** Downloads a stored document and offers it to the system, to save or open. Only the latest download stays on the device. */
 export async function saveDocument ({ key, name }) {
-  const folder = new Directory(Paths.document, store.get(sessionAtom).userId, 'document')
-  if (folder.exists) folder.delete()
-  folder.create({ intermediates: true })
-  const file = new File(folder, safeName(name))
-  await File.downloadFileAsync(mediaUrl(key), file, { headers: authHeaders() }).catch((cause) => {
+  const folder = `${store.get(sessionAtom).userId}/document`
+  const path = `${folder}/${safeName(name)}`
+  await removeFolder(folder)
+  await downloadFile(path, mediaSource(key)).catch((cause) => {
     throw new Refusal('That document couldn’t be downloaded. Try again.', { cause })
   })
-  await shareAsync(file.uri, { dialogTitle: name })
+  await shareAsync(await fileUri(path), { dialogTitle: name })
 }

@@ -7,12 +7,14 @@ export const partnerIn = (chat, myId) => chat.members.find((member) => member.id
 
 export const titleOf = (chat, myId) => chat.name ?? partnerIn(chat, myId).displayName
 
-const formatter = (options) => (time) => new Date(time).toLocaleString(undefined, options)
+const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
+const WEEKDAY = new Intl.DateTimeFormat(undefined, { weekday: 'long' })
+const DATE = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' })
 
-export const formatClock = formatter({ hour: 'numeric', minute: '2-digit' })
+export const formatClock = (time) => CLOCK.format(new Date(time))
 
 export function formatDay (time) {
   const daysAgo = differenceInCalendarDays(Date.now(), time)
   if (daysAgo < 2) return daysAgo < 1 ? 'Today' : 'Yesterday'
-  return formatter(daysAgo < 7 ? { weekday: 'long' } : { day: 'numeric', month: 'short', year: 'numeric' })(time)
+  return (daysAgo < 7 ? WEEKDAY : DATE).format(new Date(time))
 }

@@ -18,10 +18,12 @@ export async function lockGroup (tx, userId, id) {
   return chat
 }
 
+/** The lock makes an account's deletion wait, so that it also leaves the chat it is being added to. */
 export async function requireReachable (tx, userId, memberIds) {
   const members = await tx.rows(sql`
     select invitee.handle, ${canMessage(userId, sql`invitee.id`)} as is_reachable from users invitee
-    where invitee.id = any(${memberIds}::uuid[]) and ${canSeeMember(userId, sql`invitee.id`)}`)
+    where invitee.id = any(${memberIds}::uuid[]) and invitee.deleted_at is null and ${canSeeMember(userId, sql`invitee.id`)}
+    order by invitee.id for share`)
   if (members.length < memberIds.length) throw notFound('That person isn’t available')
   const closed = members.find((member) => !member.isReachable)
   if (closed) throw refused(`@${closed.handle} only accepts messages from friends`)

@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag'
-import { canMessage, canWriteInChat, chatsOf, partnerOf, seatSeesMember, seatSeesMessage } from '../../access/chats.js'
+import { canMessage, canWriteInChat, chatsOf, partnerOf, seatListsMember, seatSeesMessage } from '../../access/chats.js'
 import { found } from '../../errors.js'
 import { seal, unseal } from '../../sealing.js'
 import { memberCard } from '../users/_present.js'
@@ -22,11 +22,11 @@ export const unreadCount = sql`(
 
 export const chatColumns = (viewer) => sql`
   chat.id, chat.type, chat.sealed_name, latest.id as latest_id, ${raw(ACTIVE_AT)} as active_at, ${unreadCount} as unread_count,
-  case when ${seatSeesMember(sql`chat.admin_id`)} then chat.admin_id end as admin_id,
+  case when ${seatListsMember(sql`chat.admin_id`)} then chat.admin_id end as admin_id,
   ${canWriteInChat(viewer)} as can_send,
   chat.type = 'group' or ${canMessage(partnerOf(viewer), viewer)} as can_receive,
   (select json_agg(${memberCard(sql`fellow.user_id`)} order by fellow.joined_at, fellow.user_id) from conversation_members fellow
-    where fellow.conversation_id = chat.id and ${seatSeesMember(sql`fellow.user_id`)}) as members`
+    where fellow.conversation_id = chat.id and ${seatListsMember(sql`fellow.user_id`)}) as members`
 
 export async function presentChats ({ db, settings, userId }, rows) {
   const latest = await db.rows(sql`

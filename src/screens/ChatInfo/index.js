@@ -6,23 +6,18 @@ import FormScroll from '../../components/FormScroll'
 import QueryFallback from '../../components/QueryFallback'
 import Screen from '../../components/Screen'
 import Button from '../../components/ui/Button'
-import Callout from '../../components/ui/Callout'
 import Text from '../../components/ui/Text'
-import { useChange } from '../../hooks/useChange'
 import { useChat } from '../../hooks/useChat'
+import { useConfirmedChange } from '../../hooks/useConfirmedChange'
 import { useMyId } from '../../hooks/useMyId'
 import { titleOf } from '../../utils/chatWords'
-import { askToConfirm } from '../../utils/dialogs'
 import Members from './components/Members'
 
 function LeaveButton ({ chat, myId }) {
-  const leave = useChange(() => removeFromGroup(chat.id, myId), { onSuccess: () => router.dismissTo('/chats') })
   const handover = chat.adminId === myId && chat.members.length > 1 ? ' Whoever has been here longest becomes the admin.' : ''
-  async function confirm () {
-    const message = `You will no longer see its messages or files.${handover}`
-    if (await askToConfirm({ title: 'Leave this group?', message, verb: 'Leave' })) leave.mutate()
-  }
-  return <Button kind='danger' icon='exit-outline' title='Leave group' isBusy={leave.isPending} onPress={confirm} />
+  const question = { title: 'Leave this group?', message: `You will no longer see its messages or files.${handover}`, verb: 'Leave' }
+  const leave = useConfirmedChange(question, () => removeFromGroup(chat.id, myId), { onSuccess: () => router.dismissTo('/chats') })
+  return <Button kind='danger' icon='exit-outline' title='Leave group' onPress={leave} />
 }
 
 export default function ChatInfo ({ id }) {
@@ -37,9 +32,6 @@ export default function ChatInfo ({ id }) {
           <Text variant='title' style={styles.name}>{titleOf(chat, myId)}</Text>
         </View>
         <Members chat={chat} myId={myId} />
-        <Callout icon='lock-closed-outline'>
-          Messages are encrypted on their way and where they are stored. Sotto’s server holds the keys.
-        </Callout>
         {chat.type === 'group' && <LeaveButton chat={chat} myId={myId} />}
       </FormScroll>
     </Screen>

@@ -92,6 +92,15 @@ test('in a group, blocked members see nothing of each other', async () => {
   assert.deepEqual(['message:new', 'typing', 'read'].map((event) => ana.heard(event).length), [5, 2, 2])
 })
 
+test('a member who blocks the admin can still be found and removed, but not added again', async () => {
+  const [ana, ben, cy] = await trio()
+  const chat = await makeGroup(ana, [ben, cy])
+  await ok(cy.put(`/blocks/${ana.id}`))
+  assert.ok((await detailsOf(ana, chat)).memberIds.includes(cy.id))
+  await ok(ana.delete(seatOf(chat, cy)))
+  assert.equal(await statusOf(ana.put(seatOf(chat, cy))), 404)
+})
+
 test('a removed member loses events, history and files at once, and a new one starts from joining', async () => {
   const [ana, ben, cy] = await trio()
   const chat = await makeGroup(ana, [ben, cy])

@@ -6,6 +6,7 @@ import PermissionHelp from '../../../components/PermissionHelp'
 import IconButton from '../../../components/ui/IconButton'
 import Sheet from '../../../components/ui/Sheet'
 import Text from '../../../components/ui/Text'
+import { useDiscardQuestion } from '../../../hooks/useDiscardQuestion'
 import { sendText } from '../../../outbox/messages'
 import { themedStyles } from '../../../theme'
 import { notifyFailure } from '../../../utils/notify'
@@ -52,6 +53,7 @@ export default function Composer ({ conversationId }) {
   const voice = useVoiceRecording(conversationId)
   const { needsHelp, closeHelp, begin } = voice
   const hold = useHoldToRecord(voice)
+  useDiscardQuestion(voice.isOpen)
   const { setHushed } = useVoicePlayback()
   useEffect(() => {
     setHushed(voice.isOpen)

@@ -7,7 +7,7 @@ import { saveDocument } from '../../../device/saveDocument'
 import { useTheme } from '../../../theme'
 import { formatSize } from '../../../utils/format'
 import { notifyFailure } from '../../../utils/notify'
-import CancelButton from './CancelButton'
+import UploadControl from './UploadControl'
 import { useAttachmentStyles } from './attachmentStyles'
 
 export default function DocumentAttachment ({ attachment, entry, tone }) {
@@ -23,7 +23,7 @@ export default function DocumentAttachment ({ attachment, entry, tone }) {
       <Text variant='caption' tone={tone}>{facts}</Text>
     </View>
   )
-  if (entry) return <View style={styles.row}><CancelButton entry={entry} tone='accentText' style={styles.disc} />{words}</View>
+  if (entry) return <View style={styles.row}><UploadControl entry={entry} />{words}</View>
   return (
     <Touchable label={`Download ${name}, ${facts}`} aria-busy={save.isPending} onPress={() => save.isPending || save.mutate()} style={styles.row}>
       <View style={styles.disc}>

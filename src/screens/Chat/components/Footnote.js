@@ -43,7 +43,7 @@ export default function Footnote ({ message: { entry, createdAt, readBy }, isMin
 
 const styles = StyleSheet.create({
   note: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
-  words: { flexShrink: 1 },
-  failure: { maxWidth: '100%', alignItems: 'flex-end' },
+  words: { flexShrink: 1, textAlign: 'right' },
+  failure: { maxWidth: '82%', alignItems: 'flex-end' },
   actions: { flexDirection: 'row', gap: 8, paddingBottom: 8 }
 })

@@ -9,7 +9,7 @@ import Touchable from '../../../components/ui/Touchable'
 import { fileUri } from '../../../device/files'
 import { RADIUS, themedStyles } from '../../../theme'
 import { formatDuration } from '../../../utils/format'
-import CancelButton from './CancelButton'
+import UploadControl from './UploadControl'
 
 const WIDTH = 232
 
@@ -28,7 +28,7 @@ export default function PictureAttachment ({ attachment, entry, onView }) {
     return (
       <View style={frame}>
         {isVideo ? <Text variant='tag' tone='onMedia' style={styles.tag}>Video</Text> : <UnsentPhoto path={entry.path} />}
-        <CancelButton isOnMedia entry={entry} />
+        <UploadControl entry={entry} />
       </View>
     )
   }

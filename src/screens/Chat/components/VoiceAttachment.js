@@ -7,7 +7,7 @@ import Waveform from '../../../components/Waveform'
 import { useTheme } from '../../../theme'
 import { formatDuration } from '../../../utils/format'
 import { useAttachmentStyles } from './attachmentStyles'
-import CancelButton from './CancelButton'
+import UploadControl from './UploadControl'
 import { useVoicePlayback } from './VoicePlayback'
 
 const ONE_BAR_A_PEAK = { fromMs: 0, toMs: VOICE_BARS * 1000 / PEAKS_PER_SECOND, width: VOICE_BARS * 4, height: 28 }
@@ -28,12 +28,11 @@ export default function VoiceAttachment ({ attachment: { key, durationSec, peaks
   const { isPlaying, positionSec = 0 } = playback.key === key ? playback : {}
   const [icon, verb] = isPlaying ? ['pause', 'Pause'] : ['play', 'Play']
   const label = `${verb} voice message, ${formatDuration(durationSec * 1000)}`
-  const look = { size: 20, tone: 'accentText', style: disc }
   return (
     <View style={row}>
       {entry
-        ? <CancelButton entry={entry} {...look} />
-        : <IconButton icon={icon} label={label} disabled={playback.isHushed} onPress={() => playback.toggle(key)} {...look} />}
+        ? <UploadControl entry={entry} />
+        : <IconButton icon={icon} label={label} disabled={playback.isHushed} tone='accentText' style={disc} onPress={() => playback.toggle(key)} />}
       <Bars peaks={peaks} tone={tone} played={positionSec / durationSec} />
       <Text variant='tag' tone={tone} style={styles.time}>{formatDuration((positionSec || durationSec) * 1000)}</Text>
     </View>

@@ -6,19 +6,16 @@ import IconDisc from '../../../components/ui/IconDisc'
 import Row from '../../../components/ui/Row'
 import Section from '../../../components/ui/Section'
 import Text from '../../../components/ui/Text'
-import { useChange } from '../../../hooks/useChange'
-import { askToConfirm } from '../../../utils/dialogs'
+import { useConfirmedChange } from '../../../hooks/useConfirmedChange'
 import { formatCount } from '../../../utils/format'
 import InviteSheet from './InviteSheet'
 
+const ENCRYPTION_NOTE = 'Messages are encrypted on their way and where they are stored. Sotto’s server holds the keys.'
+
 function RemoveButton ({ chat, member }) {
-  const remove = useChange(() => removeFromGroup(chat.id, member.id))
-  async function confirm () {
-    const message = 'They will no longer see this group’s messages or files.'
-    if (await askToConfirm({ title: `Remove @${member.handle}?`, message, verb: 'Remove' })) remove.mutate()
-  }
-  const label = `Remove ${member.displayName}`
-  return <IconButton icon='person-remove-outline' size={20} tone='muted' label={label} disabled={remove.isPending} onPress={confirm} />
+  const question = { title: `Remove @${member.handle}?`, message: 'They will no longer see this group’s messages or files.', verb: 'Remove' }
+  const remove = useConfirmedChange(question, () => removeFromGroup(chat.id, member.id))
+  return <IconButton icon='person-remove-outline' size={20} tone='muted' label={`Remove ${member.displayName}`} onPress={remove} />
 }
 
 export default function Members ({ chat, myId }) {
@@ -31,7 +28,7 @@ export default function Members ({ chat, myId }) {
     (other.id === chat.adminId) - (one.id === chat.adminId) || one.displayName.localeCompare(other.displayName))
 
   return (
-    <Section title={formatCount(members.length, 'member')}>
+    <Section title={formatCount(members.length, 'member')} note={ENCRYPTION_NOTE}>
       {isAdmin && (
         <Row title='Add people' tone='accentText' leading={<IconDisc icon='person-add' size={40} />} onPress={() => setInviting(true)} />
       )}

@@ -42,7 +42,7 @@ export default function ChatRow ({ chat }) {
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant='strong' numberOfLines={1} style={styles.words}>{title}</Text>
-          <Text variant='caption' tone={unreadCount ? 'accentText' : 'muted'}>{time}</Text>
+          <Text variant='caption' tone={unreadCount ? 'accentText' : 'muted'} style={styles.time}>{time}</Text>
         </View>
         <View style={styles.line}>
           <Text variant='detail' tone={tone} numberOfLines={1} style={styles.words}>{words}</Text>
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
-  words: { flexShrink: 1 }
+  words: { flexShrink: 1 },
+  time: { flexShrink: 0 }
 })

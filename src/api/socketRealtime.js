@@ -8,5 +8,13 @@ export function connectRealtime ({ url, token, onLive, onEvent }) {
   socket.on('disconnect', () => onLive(false))
   socket.on('connect_error', () => !socket.active && onLive(false))
   socket.onAny(onEvent)
-  return { ask: (event, payload) => socket.emitWithAck(event, payload), close: () => socket.disconnect() }
+
+  // Not `emitWithAck`: on a phone that has just woken it holds the event back, and never settles if the socket is then closed.
+  const ask = (event, payload) => new Promise((resolve, reject) => {
+    socket.once('disconnect', reject).emit(event, payload, (answer) => {
+      socket.off('disconnect', reject)
+      resolve(answer)
+    })
+  })
+  return { ask, close: () => socket.disconnect() }
 }

@@ -36,14 +36,15 @@ function handleArm (overlay, place, [across, down]) {
 
 /** One finger or a mouse does what a pinch does, by pulling a corner around the centre. */
 function cornerDrag (place) {
-  let grip, from
+  // An object, because the build turns these callbacks into worklets, which keep copies of plain variables.
+  const hold = {}
   return Gesture.Pan().runOnJS(true).minDistance(2)
     .onStart(() => {
       const overlay = store.get(selectedOverlayAtom)
-      from = handleArm(overlay, place, [1, 1])
-      grip = gripOverlay(overlay)
+      Object.assign(hold, { from: handleArm(overlay, place, [1, 1]), grip: gripOverlay(overlay) })
     })
     .onUpdate(({ translationX, translationY }) => {
+      const { from, grip } = hold
       const to = { x: from.x + translationX, y: from.y + translationY }
       grip({ ...NO_MOVE, scale: Math.hypot(to.x, to.y) / Math.hypot(from.x, from.y), rotation: degreesOf(to) - degreesOf(from) })
     })

@@ -17,7 +17,8 @@ function tapAt (place) {
 export function pictureGestures ({ left, top, width, height }) {
   const placeOf = ({ x, y }) => ({ x: (x - left) / width, y: (y - top) / height })
   const active = new Set()
-  let firstTouch, grip, move
+  const firstTouch = {}
+  let grip, move
 
   function gripUnder (fingers) {
     const overlay = fingers > 1 ? overlayAt(firstTouch) ?? store.get(selectedOverlayAtom) : overlayAt(firstTouch)
@@ -36,7 +37,7 @@ export function pictureGestures ({ left, top, width, height }) {
     })
     .onEnd(() => active.delete(gesture) && !active.size && letGo())
 
-  const drag = Gesture.Pan().minDistance(TAP_SLOP).averageTouches(true).onBegin((event) => { firstTouch = placeOf(event) })
+  const drag = Gesture.Pan().minDistance(TAP_SLOP).averageTouches(true).onBegin((event) => Object.assign(firstTouch, placeOf(event)))
   return Gesture.Race(
     Gesture.Simultaneous(
       moving(drag, ({ translationX, translationY }) => ({ x: translationX / width, y: translationY / height })),

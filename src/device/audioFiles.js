@@ -33,8 +33,12 @@ async function copyOf (track, trim) {
   const format = FORMATS.map((Format) => new Format()).find((one) => one.getSupportedCodecs().includes(codec)) ?? new Mp4OutputFormat()
   const output = new Output({ format, target: new BufferTarget() })
   const copy = { mode: 'forced', shiftTolerance: Infinity, boundaryPolicy: trim?.start ? 'shrink' : 'expand' }
-  const only = { video: { discard: true }, audio: (other) => ({ discard: other !== track }), tags: {} }
-  await (await Conversion.init({ input: track.input, output, trim, copy, showWarnings: false, ...only })).execute()
+  const only = { video: { discard: true }, audio: (other) => ({ discard: other !== track }) }
+  // Only a composable conversion leaves the tags unread. Phones can't decode those written in UTF-16.
+  const conversion = await Conversion.init({ input: track.input, output, trim, copy, composable: true, showWarnings: false, ...only })
+  await output.start()
+  await conversion.execute()
+  await output.finalize()
   return { bytes: output.target.buffer, extension: format.fileExtension }
 }
 

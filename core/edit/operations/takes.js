@@ -1,8 +1,8 @@
 import { assertWithin, EDIT_LIMITS, Refusal } from '../../limits.js'
 import { clamp } from '../../numbers.js'
-import { timeOfAnchor } from '../anchors.js'
 import { fullVolumeOf } from '../levels.js'
 import { withAsset } from '../project.js'
+import { spanOf } from '../spans.js'
 import { durationOf } from '../timeline.js'
 import { addToLane, removeFromLane } from './lanes.js'
 
@@ -10,11 +10,7 @@ import { addToLane, removeFromLane } from './lanes.js'
 const LEAST_ROOM_MS = 300
 const LEAST_TAKE_MS = 100
 
-/** Where a take is heard on the timeline. */
-export function spanOfTake ({ clips }, { anchor, inMs, outMs }) {
-  const startMs = timeOfAnchor(clips, anchor)
-  return { startMs, endMs: Math.min(startMs + outMs - inMs, durationOf(clips)) }
-}
+export const spanOfTake = (project, { id }) => spanOf(project, { list: 'takes', id })
 
 function gapsBetweenTakes (project) {
   const spans = project.takes.map((take) => spanOfTake(project, take)).sort((one, other) => one.startMs - other.startMs)

@@ -1,0 +1,3 @@
+import { pagedQuery } from './client'
+
+export const remixableQuery = pagedQuery(['posts', 'remixable'], '/remixable')

@@ -1,14 +1,14 @@
 import { api, pagedQuery, route } from './client'
 import { queryClient } from './queryClient'
 
-const POLL_EVERY_MS = 700
+export const RENDER_POLL_MS = 700
 
 export const feedQuery = { ...pagedQuery(['posts', 'feed'], '/feed'), meta: { offline: 'always' } }
 
 export const postQuery = (id) => ({
   queryKey: ['post', id],
   queryFn: ({ signal }) => api.get(route`/posts/${id}`, { signal }),
-  refetchInterval: ({ state }) => state.data?.status === 'processing' && POLL_EVERY_MS
+  refetchInterval: ({ state }) => state.data?.status === 'processing' && RENDER_POLL_MS
 })
 
 export const remixesQuery = (id) => pagedQuery(['posts', 'remixes', id], route`/posts/${id}/remixes`)

@@ -28,6 +28,18 @@ export async function downloadFile (path, { uri, headers }) {
 
 export const writeFile = async (path, bytes) => placeFor(path).write(bytes)
 
+/** A new file that takes `{ data, position }` in any order, so that it never has to be in memory whole. */
+export function openForWriting (path) {
+  const file = placeFor(path)
+  file.create({ overwrite: true })
+  const handle = file.open(FileMode.ReadWrite)
+  function write ({ data, position }) {
+    handle.offset = position
+    handle.writeBytes(data)
+  }
+  return new WritableStream({ write, close: () => handle.close(), abort: () => handle.close() })
+}
+
 export const fileUri = async (path) => fileAt(path).uri
 
 export const hasFile = async (path) => fileAt(path).exists

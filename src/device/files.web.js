@@ -39,6 +39,16 @@ export async function downloadFile (path, { uri }) {
 
 export const writeFile = (path, bytes) => save(path, new Blob([bytes]))
 
+/** Slices of a Blob are references, and the browser moves large ones to disk. */
+export function openForWriting (path) {
+  let blob = new Blob()
+  function write ({ data, position }) {
+    const gap = new Uint8Array(Math.max(0, position - blob.size))
+    blob = new Blob([blob.slice(0, position), gap, data, blob.slice(position + data.length)])
+  }
+  return new WritableStream({ write, close: () => save(path, blob) })
+}
+
 export async function fileUri (path) {
   const blob = await blobAt(path)
   if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(blob))

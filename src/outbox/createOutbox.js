@@ -43,10 +43,11 @@ export function createOutbox ({ name, send, laneOf = () => name }) {
 
   async function attempt ({ session, sending }, entry) {
     const { id } = entry
+    const path = folderOf(id)
     const { signal } = sending.set(id, new AbortController()).get(id)
     try {
       // Another tab of the browser may have sent it already.
-      if (await readEntry(folderOf(id))) await send(entry, { session, signal, save: (changes) => save(id, changes) })
+      if (await readEntry(path)) await send(entry, { session, signal, save: (changes) => save(id, changes) })
       if (!signal.aborted && find(id).status === 'waiting') await remove(id)
     } catch (error) {
       if (signal.aborted) return
@@ -56,6 +57,8 @@ export function createOutbox ({ name, send, laneOf = () => name }) {
       if (!changes.status) await pause(changes.failures * PAUSE_AFTER_FAILURE_MS)
     } finally {
       sending.delete(id)
+      // Work that was under way when its entry was discarded may have written files since.
+      if (signal.aborted && !await readEntry(path)) await removeFolder(path)
     }
   }
 

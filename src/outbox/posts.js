@@ -1,5 +1,3 @@
-import { resolve } from '@sotto/core/edit/resolve'
-import { uploadKeysOf } from '@sotto/core/edit/sources'
 import { Refusal } from '@sotto/core/limits'
 import { atom } from 'jotai'
 import { discardUpload } from '../api/media'
@@ -9,7 +7,7 @@ import { readDraft, saveDraft } from '../drafts/store'
 import { store } from '../state'
 import { newId } from '../utils/newId'
 import { createOutbox } from './createOutbox'
-import { copyPathOf } from './preparePost'
+import { assetsToUpload, copyPathOf } from './preparePost'
 import { sendPost } from './sendPost'
 import { watchRenders } from './watchRenders'
 
@@ -25,8 +23,6 @@ export const postOutbox = createOutbox({
 })
 
 watchRenders(postOutbox, reporterFor)
-
-const assetsToUpload = (project) => uploadKeysOf(resolve(project)).flatMap((id) => project.assets[id] ?? [])
 
 /** The entry takes its own copy of the project and its files, so the draft may change or go. */
 export async function queuePost ({ id: draftId, project }, details) {

@@ -37,7 +37,7 @@ export async function sendPost (entry, { folder, report, save, ...config }) {
     return save(changes)
   }
   if (!entry.edit) {
-    await advance(await preparePost(entry.project, folder, { signal: config.signal, onProgress: (done) => report('preparing', done) }))
+    await advance(await preparePost(entry.project, { folder, signal: config.signal, onProgress: (done) => report('preparing', done) }))
   }
   if (!entry.isUploaded) await advance(await uploadAll(entry, job))
   const post = await submit(entry, job)

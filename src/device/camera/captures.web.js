@@ -1,0 +1,2 @@
+/** A browser's capture is a Blob, which goes by itself once nothing refers to it. */
+export const dropCapture = () => {}

@@ -1,5 +1,6 @@
 import { addClip } from '@sotto/core/edit/operations/addClip'
-import { changeItem, withAsset } from '@sotto/core/edit/project'
+import { changePartner, pairWithAsset } from '@sotto/core/edit/operations/duet'
+import { changeItem } from '@sotto/core/edit/project'
 import { EDIT_LIMITS, MEDIA_LIMITS, Refusal } from '@sotto/core/limits'
 
 /* A shot is `{ asset, startedAt }`: one camera's file, and when its first frame was taken. */
@@ -9,10 +10,7 @@ export const DUET_COUNTDOWN_MS = 3000
 
 export const duetLayoutOf = (clip) => clip.partner?.layout ?? 'side'
 
-function withPartner (project, clipId, { asset, inMs, layout }) {
-  const partner = { assetId: asset.id, inMs, volume: 1, muted: false, focus: 0.5, layout }
-  return changeItem(withAsset(project, asset), 'clips', clipId, { partner })
-}
+const withPartner = (project, id, { asset, ...changes }) => changePartner(pairWithAsset(project, id, asset), id, changes)
 
 /** Adds one recording as one clip that fills the frame, as the viewfinder did. Two cameras start together, one above the other. */
 export function addRecording (project, { id, shots: [main, second] }) {

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto'
 import { download, publishPost, settled, upload } from '../../../dev/apiClient.js'
 import { makeClip } from '../../helpers/footage.js'
+import { chooseFiles } from './editor.js'
 import { button, expect } from './fixtures.js'
 
 export const progressCard = (page) => page.getByRole('group', { name: 'Post on its way' })
@@ -36,4 +38,33 @@ export async function publishFromEditor (page, member, details) {
 export async function publishVibe (member, { color, hz, ...fields } = {}) {
   const mediaKey = await upload(member, await makeClip({ color, hz }))
   return publishPost(member, { project: { clips: [{ mediaKey, inMs: 0, outMs: 1000 }] }, ...fields })
+}
+
+/** A tile of the Camera's clip strip, counting from 1. */
+export const stripClip = (page, number) => button(page, `Delete clip ${number}`)
+
+const meterSeconds = async (page) => Number((await page.getByRole('timer').textContent()).match(/:(\d+)/)[1])
+
+/** Waits until a running recording has gone on for at least a second. */
+export async function letRecordingRun (page) {
+  await expect(button(page, 'Stop recording')).toBeVisible()
+  const before = await meterSeconds(page)
+  await expect.poll(() => meterSeconds(page), { intervals: [100] }).toBeGreaterThan(before + 1)
+}
+
+/** Records hands-free in the open Camera. */
+export async function recordClip (page) {
+  await button(page, 'Record').click()
+  await letRecordingRun(page)
+  await button(page, 'Stop recording').click()
+  await expect(button(page, 'Record')).toBeEnabled()
+}
+
+/** Makes a draft of library files without opening the Editor, and gives its id. */
+export async function draftOf (page, files) {
+  const draftId = randomUUID()
+  await page.goto(`/app/record/${draftId}`)
+  await chooseFiles(page, button(page, 'Library'), files)
+  await expect(stripClip(page, files.length)).toBeVisible()
+  return draftId
 }

@@ -1,8 +1,7 @@
-import { emptyProject } from '@sotto/core/edit/project'
+import { emptyProject, withoutUnusedAssets } from '@sotto/core/edit/project'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useState } from 'react'
-import { removeFile } from '../../../device/files'
-import { importAsset } from '../../../drafts/assets'
+import { dropAssetFile, importAsset, sweepFiles } from '../../../drafts/assets'
 import { deleteDraft, readDraft, saveDraft } from '../../../drafts/store'
 import { postOutbox } from '../../../outbox/posts'
 import { store } from '../../../state'
@@ -26,17 +25,19 @@ export function useReel (givenId) {
   }, [id, givenId]))
 
   async function change (operation) {
-    const changed = operation((await readDraft(id))?.project ?? emptyProject())
+    const changed = withoutUnusedAssets(operation((await readDraft(id))?.project ?? emptyProject()))
     const isBlank = !givenId && !changed.clips.length && !changed.takes.length
     await (isBlank ? deleteDraft(id) : saveDraft(id, { project: changed }))
     setProject(changed)
+    // The Editor sweeps its own draft, since its undo may still need a deleted clip.
+    if (!givenId) await sweepFiles(id, () => Object.values(changed.assets))
   }
 
   /** Copies files into the draft and makes the edit `(project, assets)`. If that is refused, the copies go. */
   async function take (files, operation) {
     const assets = await Promise.all(files.map((file) => importAsset(id, file)))
     await change((current) => operation(current, assets)).catch(async (error) => {
-      await Promise.all(assets.map(({ file }) => removeFile(file)))
+      await Promise.all(assets.map((asset) => dropAssetFile(id, asset)))
       throw error
     })
   }

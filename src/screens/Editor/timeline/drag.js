@@ -10,6 +10,9 @@ export const HOLD_MS = 300
 
 const EDGE = { widthPx: 28, pxPerMs: 0.3 }
 
+// Callbacks chained straight onto `Gesture.Pan()` are compiled into worklets, which get copies of the variables that they share.
+export const fingerPan = () => Gesture.Pan().runOnJS(true).maxPointers(1)
+
 let hasJustDragged = false
 
 /** A browser ends a mouse drag with a click on whatever is under it, which is no tap. */
@@ -63,7 +66,7 @@ export function endDrag () {
  */
 export function dragGesture (begin) {
   let downX
-  return Gesture.Pan().runOnJS(true).maxPointers(1)
+  return fingerPan()
     .onBegin(({ absoluteX }) => { downX = absoluteX })
     .onStart(() => {
       endDrag()

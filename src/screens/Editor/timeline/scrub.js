@@ -3,7 +3,7 @@ import { clamp } from '@sotto/core/numbers'
 import { Gesture } from 'react-native-gesture-handler'
 import { store } from '../../../state'
 import { clock, durationAtom } from '../state'
-import { swallowPress } from './drag'
+import { fingerPan, swallowPress } from './drag'
 import { scaleAtom, zoomBy } from './view'
 
 const COAST = { halfLifeMs: 200, slowestPxPerMs: 0.03, flickPxPerMs: 0.3 }
@@ -35,7 +35,7 @@ function coast (pxPerMs, since = performance.now()) {
 /** One finger scrubs, and coasts after a flick. Two fingers zoom about the playhead. */
 export function scrubAndZoom () {
   let lastX
-  const scrub = Gesture.Pan().runOnJS(true).withTestId('scrub').maxPointers(1).activeOffsetX([-8, 8])
+  const scrub = fingerPan().withTestId('scrub').activeOffsetX([-8, 8])
     .onBegin(({ absoluteX }) => {
       stopCoasting()
       lastX = absoluteX

@@ -2,11 +2,15 @@ import { addClip } from '@sotto/core/edit/operations/addClip'
 import { changeItem, emptyProject, withAsset } from '@sotto/core/edit/project'
 import { randomUUID } from 'node:crypto'
 import { decodeImage } from '../../helpers/decode.js'
+import { makeNumberedClip } from '../../helpers/numberedClip.js'
 import { expect } from './fixtures.js'
 
 /** An asset for `projectOf`. `facts` are what the app would have probed: at least `width`, `height` and a video's `durationMs`. */
 export const assetFrom = (bytes, facts) =>
   ({ id: randomUUID(), origin: 'device', type: 'video', name: 'Footage', hasAudio: true, canPreview: true, bytes, ...facts })
+
+export const numberedAsset = async (clip) =>
+  assetFrom(await makeNumberedClip(clip), { width: clip.width, height: clip.height, durationMs: clip.seconds * 1000 })
 
 /** A project from clips written as `{ asset, ...changes }`. A `partner` names its `asset` too. */
 export const projectOf = (clips, kind) => clips.reduce((project, { asset, partner, ...changes }) => {
@@ -26,6 +30,8 @@ const storeFile = (page, path, bytes) => page.evaluate(([path, base64]) => new P
     writing.objectStore('files').put(new Blob([Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0))]), path)
   }
 }), [path, bytes.toString('base64')])
+
+export const choice = (page, name) => page.getByRole('radio', { name, exact: true })
 
 export const pictureIn = (page, name = 'Preview') => page.getByRole('img', { name, exact: true })
 

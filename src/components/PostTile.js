@@ -15,12 +15,12 @@ const WITHOUT_PICTURE = {
 
 const openPost = (post) => router.push(`/post/${post.id}`)
 
-export default function PostTile ({ post, onPress = openPost }) {
+export default function PostTile ({ post, onPress = openPost, ...props }) {
   const styles = useStyles()
   const label = `${post.kind === 'vibe' ? 'Vibe' : 'Photo'} by @${post.author.handle}${post.caption && `: ${post.caption}`}`
   const { icon, text } = WITHOUT_PICTURE[post.status]
   return (
-    <Tile label={label} onPress={() => onPress(post)} style={styles.tile}>
+    <Tile label={label} onPress={() => onPress(post)} style={styles.tile} {...props}>
       {post.thumbKey
         ? <MediaImage mediaKey={post.thumbKey} style={StyleSheet.absoluteFill} />
         : <><Icon name={icon} tone='muted' /><Text variant='caption' tone='muted'>{text}</Text></>}

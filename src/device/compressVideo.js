@@ -1,5 +1,7 @@
 import { Refusal, UPLOAD_LIMITS } from '@sotto/core/limits'
+import { encodeVideo } from './encodeVideo'
 import { copyFile, fileSize } from './files'
+import { openMedia } from './mediaInput'
 
 const LONG_SIDE = 1920
 const BEST_BITRATE = 8_000_000
@@ -8,7 +10,6 @@ const BEST_BITRATE = 8_000_000
 const SHARE_OF_LIMIT = 0.8
 
 async function targetFor (path) {
-  const { openMedia } = await import('./mediaInput')
   const input = await openMedia(path)
   const durationSec = await input.computeDuration().finally(() => input.dispose())
   const bitrate = Math.round(Math.min(BEST_BITRATE, SHARE_OF_LIMIT * 8 * UPLOAD_LIMITS.video.max / durationSec))
@@ -21,7 +22,6 @@ async function targetFor (path) {
  */
 export async function compressVideo (fromPath, toPath, { signal, onProgress } = {}) {
   const size = await fileSize(fromPath)
-  const { encodeVideo } = await import('./encodeVideo')
   const { bytes, ...target } = await targetFor(fromPath)
   const isWorthIt = bytes < SHARE_OF_LIMIT * size
   if (isWorthIt && await encodeVideo(fromPath, toPath, { ...target, signal, onProgress })) return

@@ -1,4 +1,3 @@
-import { Conversion, Output, StreamTarget } from 'mediabunny'
 import { openForWriting } from './files'
 
 const CHUNK = { chunked: true, chunkSize: 4 * 2 ** 20 }
@@ -8,6 +7,7 @@ const CHUNK = { chunked: true, chunkSize: 4 * 2 ** 20 }
  * conversion options. Gives false, having written nothing, if either track can't be carried over.
  */
 export async function convertMedia (input, toPath, { format, video, signal, onProgress, ...options }) {
+  const { Conversion, Output, StreamTarget } = await import('mediabunny')
   // A recent iPhone adds a spatial track that nothing else can read.
   const sounds = await input.getAudioTracks()
   const sound = sounds[(await Promise.all(sounds.map((track) => track.getCodec()))).findIndex(Boolean)] ?? sounds[0]

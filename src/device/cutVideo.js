@@ -1,4 +1,3 @@
-import { EncodedPacketSink, MatroskaInputFormat, MkvOutputFormat, MovOutputFormat, Mp4OutputFormat, QTFF } from 'mediabunny'
 import { convertMedia } from './convertMedia'
 import { openMedia } from './mediaInput'
 
@@ -8,6 +7,7 @@ const VERIFIED = { verifyKeyPackets: true }
 
 // Staying in the source's container keeps its timestamps as they are.
 async function formatLike (input) {
+  const { MatroskaInputFormat, MkvOutputFormat, MovOutputFormat, Mp4OutputFormat, QTFF } = await import('mediabunny')
   const format = await input.getFormat()
   if (format instanceof MatroskaInputFormat) return new MkvOutputFormat()
   return new (format === QTFF ? MovOutputFormat : Mp4OutputFormat)({ fastStart: false })
@@ -15,6 +15,7 @@ async function formatLike (input) {
 
 /** From the keyframe before a stretch to the frame after it, which in a screen recording may be seconds away. */
 async function spanAround (track, fromSec, toSec) {
+  const { EncodedPacketSink } = await import('mediabunny')
   const packets = new EncodedPacketSink(track)
   const first = await packets.getKeyPacket(fromSec - MARGIN_SEC, VERIFIED)
   let after = await packets.getPacket(toSec + MARGIN_SEC)

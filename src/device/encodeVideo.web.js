@@ -1,9 +1,9 @@
-import { Mp4OutputFormat } from 'mediabunny'
 import { convertMedia } from './convertMedia'
 import { openMedia } from './mediaInput'
 
 /** Re-encodes a kept video through WebCodecs. Gives false if this browser can't decode or encode it. */
 export async function encodeVideo (fromPath, toPath, { longSide, bitrate, ...job }) {
+  const { Mp4OutputFormat } = await import('mediabunny')
   const input = await openMedia(fromPath)
   try {
     const track = await input.getPrimaryVideoTrack()

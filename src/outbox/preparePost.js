@@ -5,6 +5,7 @@ import { uploadKeysOf } from '@sotto/core/edit/sources'
 import { assertWithin, UPLOAD_LIMITS } from '@sotto/core/limits'
 import { sum } from '@sotto/core/numbers'
 import { compressVideo } from '../device/compressVideo'
+import { cutVideo } from '../device/cutVideo'
 import { fileSize, writeFile } from '../device/files'
 import { drawOverlayPng } from '../device/overlayImage'
 
@@ -21,7 +22,6 @@ async function cutToUse (plan, asset, { folder, ...job }) {
   const unusedMs = asset.durationMs - sum(stretches.map(({ fromMs, toMs }) => toMs - fromMs))
   if (unusedMs < WORTH_CUTTING_MS) return
 
-  const { cutVideo } = await import('../device/cutVideo')
   for (const [index, stretch] of stretches.entries()) {
     const [id, path] = [`${asset.id}/${index}`, copyPathOf(asset, folder, `cut-${index}-`)]
     const startMs = await cutVideo(source, path, { ...stretch, ...job })

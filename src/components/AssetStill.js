@@ -7,7 +7,8 @@ import { assetUri, stillUri } from '../drafts/assets'
 // A cache of its own, because the app's is saved to disk and read again after every change on the server.
 const stills = new QueryClient({ defaultOptions: { queries: { staleTime: Infinity, gcTime: 120_000, networkMode: 'always', retry: 2 } } })
 
-const inTurn = pLimit(1)
+// First frames stand in for the others, so they don't wait behind them.
+const [inTurn, firstFramesInTurn] = [pLimit(1), pLimit(1)]
 
 const stillQuery = (draftId, asset, ms) => ({
   queryKey: [draftId, asset.id, ms],
@@ -16,12 +17,14 @@ const stillQuery = (draftId, asset, ms) => ({
   async queryFn ({ signal }) {
     // A download waits outside the queue. A still that has scrolled away by its turn is skipped.
     await assetUri(draftId, asset)
-    return inTurn(() => signal.aborted ? null : stillUri(draftId, asset, ms))
+    return (ms ? inTurn : firstFramesInTurn)(() => signal.aborted ? null : stillUri(draftId, asset, ms))
   }
 })
 
 /** A small picture of a draft's photo, or of its video at a time. It is blank where this device can't decode the file. */
 export default memo(function AssetStill ({ draftId, asset, ms, style }) {
-  const { data: uri } = useQuery(stillQuery(draftId, asset, asset.type === 'image' ? 0 : Math.round(ms)), stills)
+  const first = useQuery(stillQuery(draftId, asset, 0), stills)
+  const exact = useQuery(stillQuery(draftId, asset, asset.type === 'image' ? 0 : Math.round(ms)), stills)
+  const uri = exact.data ?? first.data
   return uri ? <Image aria-hidden source={{ uri }} fadeDuration={0} style={style} /> : <View style={style} />
 })

@@ -1,4 +1,5 @@
 import { assertWithin, EDIT_LIMITS, Refusal } from '../../limits.js'
+import { anchorAt, moveAnchors } from '../anchors.js'
 import { withAsset } from '../project.js'
 import { clipLengthMs, exactLengthMs } from '../timeline.js'
 
@@ -47,5 +48,7 @@ export function addClip (project, { id, asset, index = project.clips.length }) {
     transition: null,
     partner: null
   }
-  return insertClip(withAsset(project, asset), clip, index)
+  const added = insertClip(withAsset(project, asset), clip, index)
+  // What outlived the last clip has no anchor until there is a clip again.
+  return project.clips.length ? added : { ...moveAnchors(added, undefined, () => anchorAt(added.clips, 0)), cover: null }
 }

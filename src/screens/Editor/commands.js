@@ -6,7 +6,6 @@ import { EDIT_LIMITS } from '@sotto/core/limits'
 import { router } from 'expo-router'
 import { store } from '../../state'
 import { newId } from '../../utils/newId'
-import { notify } from '../../utils/notify'
 import { save } from './saving'
 import { applyEdit, clock, closeSheet, commitEdit, projectAtom, select, selectionAtom } from './state'
 
@@ -48,5 +47,4 @@ export async function leaveFor (address) {
   closeSheet()
   commitEdit()
   if (await save()) router.navigate(address)
-  else notify('Your latest edits have to be saved first')
 }

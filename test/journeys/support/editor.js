@@ -62,6 +62,25 @@ export async function addFromLibrary (page, files) {
   await expect.poll(lengthShown).not.toBe(before)
 }
 
+/** Adds the newest remixable Vibe of a member. */
+export async function addVibe (page, { handle }) {
+  await openSources(page)
+  await button(page, 'Vibes').click()
+  await page.getByRole('button', { name: `Vibe by @${handle}` }).first().click()
+}
+
+export const savedProject = (page) => page.evaluate(() => {
+  const key = Object.keys(localStorage).find((name) => name.endsWith(`/drafts/${location.pathname.split('/').at(-1)}`))
+  return JSON.parse(localStorage[key]).project
+})
+
+/** The paths of all drafts' files on the device. */
+export const keptFiles = (page) => page.evaluate(async () => {
+  const resultOf = (request) => new Promise((resolve) => { request.onsuccess = () => resolve(request.result) })
+  const database = await resultOf(indexedDB.open('sotto-files'))
+  return (await resultOf(database.transaction('files').objectStore('files').getAllKeys())).filter((path) => path.includes('/drafts/'))
+})
+
 export async function seekTo (page, seconds) {
   const frames = Math.round(seconds * 30)
   const keys = ['Home', ...Array(Math.floor(frames / 30)).fill('Shift+ArrowRight'), ...Array(frames % 30).fill('ArrowRight')]

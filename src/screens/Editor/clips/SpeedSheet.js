@@ -1,6 +1,6 @@
 import { setSpeed } from '@sotto/core/edit/operations/clips'
 import { itemOf } from '@sotto/core/edit/project'
-import { clipLengthMs } from '@sotto/core/edit/timeline'
+import { spanOf } from '@sotto/core/edit/spans'
 import { EDIT_LIMITS } from '@sotto/core/limits'
 import { useAtomValue } from 'jotai'
 import { StyleSheet, View } from 'react-native'
@@ -17,7 +17,8 @@ import { formatSeconds } from '../times'
 const PRESETS = [0.5, 0.75, 1, 1.5, 2, 3]
 
 export default function SpeedSheet ({ selection }) {
-  const clip = itemOf(useAtomValue(projectAtom), selection)
+  const shown = useAtomValue(projectAtom)
+  const [clip, { startMs, endMs }] = [itemOf(shown, selection), spanOf(shown, selection)]
   const { min, max } = EDIT_LIMITS.speed
 
   const preview = (speed) => previewEdit((project) => setSpeed(project, clip.id, Number(speed.toFixed(2))))
@@ -30,7 +31,7 @@ export default function SpeedSheet ({ selection }) {
 
   return (
     <ToolSheet title='Speed'>
-      <SheetBody hint={`The clip lasts ${formatSeconds(clipLengthMs(clip))}. Voices keep their pitch.`}>
+      <SheetBody hint={`The clip lasts ${formatSeconds(endMs - startMs)}. Voices keep their pitch.`}>
         <View role='radiogroup' aria-label='Usual speeds' style={styles.presets}>
           {PRESETS.map((speed) => (
             <Chip key={speed} title={`${speed}×`} isSelected={speed === clip.speed} onPress={() => preview(speed) && settle()} />

@@ -1,12 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { StyleSheet, View } from 'react-native'
-import { pagedQuery } from '../../../api/client'
+import { remixableQuery } from '../../../api/remixable'
 import PostGrid from '../../../components/PostGrid'
 import PostTile from '../../../components/PostTile'
 import Sheet from '../../../components/ui/Sheet'
 import Text from '../../../components/ui/Text'
-
-const remixableQuery = pagedQuery(['posts', 'remixable'], '/remixable')
 
 const EMPTY = { icon: 'shuffle', title: 'Nothing to remix yet', message: 'Vibes show up here when their makers allow remixing.' }
 

@@ -35,7 +35,7 @@ export default function CommentRow ({ comment }) {
       <Pressable accessible={false} tabIndex={-1} onLongPress={showMenu} style={styles.words}>
         <View style={styles.byline}>
           <Text variant='label' numberOfLines={1} style={styles.name}>{author.displayName}</Text>
-          <Text variant='caption' tone='muted'>{formatAge(createdAt)}</Text>
+          <Text variant='caption' tone='muted' style={styles.age}>{formatAge(createdAt)}</Text>
         </View>
         <Text>{text}</Text>
       </Pressable>
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
   avatar: { width: TOUCH_TARGET, height: TOUCH_TARGET, justifyContent: 'center' },
   words: { flex: 1, cursor: 'auto' },
   byline: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
-  name: { flexShrink: 1 }
+  name: { flexShrink: 1 },
+  age: { flexShrink: 0 }
 })

@@ -24,7 +24,7 @@ export default function Byline ({ post: { author, audience, roomName, createdAt 
             <Icon name={icon} size={12} tone={quiet} />
             <Text variant='tag' tone={quiet} numberOfLines={1} style={styles.words}>{roomName ?? title}</Text>
           </View>
-          <View><Text variant='caption' tone={quiet}>{formatAge(createdAt)}</Text></View>
+          <Text variant='caption' tone={quiet} style={styles.age}>{formatAge(createdAt)}</Text>
         </View>
       </View>
     </Touchable>
@@ -35,6 +35,7 @@ const useStyles = themedStyles((theme) => ({
   byline: { minHeight: TOUCH_TARGET, maxWidth: '100%', alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flexShrink: 1 },
   name: { textAlign: 'left' },
+  age: { flexShrink: 0 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   badge: {
     flexShrink: 1,

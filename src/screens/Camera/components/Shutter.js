@@ -63,7 +63,14 @@ export default function Shutter ({ mode, recording, disabled, onShoot }) {
 }
 
 const useStyles = themedStyles((theme) => ({
-  shutter: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  shutter: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: theme.mediaScrim
+  },
   pressed: { transform: [{ scale: 1.08 }] },
   disabled: { opacity: 0.4 },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }], pointerEvents: 'none' },

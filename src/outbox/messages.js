@@ -1,48 +1,71 @@
 import { UPLOAD_KINDS } from '@sotto/core/chat'
-import { assertWithin, UPLOAD_LIMITS } from '@sotto/core/limits'
+import { assertWithin, Refusal, UPLOAD_LIMITS } from '@sotto/core/limits'
 import { atom } from 'jotai'
 import { cacheMessage } from '../api/chatCache'
 import { uploadFile } from '../api/media'
 import { ask } from '../api/realtime'
+import { compressVideo } from '../device/compressVideo'
 import { fileSize, keepFile } from '../device/files'
 import { store } from '../state'
 import { newId } from '../utils/newId'
+import { notifyFailure } from '../utils/notify'
 import { createOutbox } from './createOutbox'
 
-/** How far each running upload has got, from 0 to 1, by its entry's id. */
-export const uploadProgressAtom = atom({})
+/** `{ step, share }` for each attachment being worked on, by its entry's id. `share` runs from 0 to 1. */
+export const progressAtom = atom({})
 
-async function upload ({ id, attachment: { type, name }, ...entry }, { save, ...config }) {
-  const { path } = entry
-  const size = await fileSize(path)
-  const onProgress = (sent) => store.set(uploadProgressAtom, (all) => ({ ...all, [id]: sent / (size || 1) }))
-  return uploadFile({ ...config, path, name, kind: UPLOAD_KINDS[type], key: entry.key, onKey: (key) => save({ key }), onProgress })
-    .finally(() => store.set(uploadProgressAtom, ({ [id]: ended, ...others }) => others))
+const report = (id, step, share) => store.set(progressAtom, (all) => ({ ...all, [id]: { step, share } }))
+
+async function readyFile ({ id, attachment, path, isCompressed }, { save, signal }) {
+  if (attachment.type !== 'video') return path
+  const smaller = `${messageOutbox.folderOf(id)}/compressed.mp4`
+  if (!isCompressed) await compressVideo(path, smaller, { signal, onProgress: (share) => report(id, 'Compressing', share) })
+  await save({ isCompressed: true })
+  return smaller
 }
 
-async function deliver ({ id, conversationId, text, attachment }, key) {
-  const { message } = await ask('message:send', { conversationId, clientId: id, text, attachment: attachment && { ...attachment, key } })
-  cacheMessage(message)
+async function upload (entry, tools) {
+  const { id, key, attachment: { type, name } } = entry
+  const { session, signal, save } = tools
+  try {
+    const path = await readyFile(entry, tools)
+    const size = await fileSize(path)
+    const listeners = { onKey: (given) => save({ key: given }), onProgress: (sent) => report(id, 'Sending', sent / (size || 1)) }
+    return await uploadFile({ path, name, kind: UPLOAD_KINDS[type], key, session, signal, ...listeners })
+  } finally {
+    store.set(progressAtom, ({ [id]: ended, ...others }) => others)
+  }
+}
+
+// If only the acknowledgement was lost, the upload is spent, and asking after it would send the whole file again.
+async function uploadedAttachment (entry, tools) {
+  const key = entry.isUploaded ? entry.key : await upload(entry, tools)
+  await tools.save({ isUploaded: true })
+  return { ...entry.attachment, key }
 }
 
 async function send (entry, tools) {
-  if (!entry.attachment) return deliver(entry)
-  // If only the acknowledgement was lost, the upload is spent: asking after it would send the whole file again.
-  const key = entry.isUploaded ? entry.key : await upload(entry, tools)
-  await tools.save({ isUploaded: true })
-  await deliver(entry, key).catch(async (error) => {
-    if (error.status === 404) await tools.save({ isUploaded: false })
-    throw error
-  })
+  const { id: clientId, conversationId, text } = entry
+  const attachment = entry.attachment && await uploadedAttachment(entry, tools)
+  if (tools.signal.aborted) return
+  try {
+    const { message } = await ask('message:send', { conversationId, clientId, text, attachment })
+    cacheMessage(message)
+  } catch (error) {
+    if (error.status !== 404) throw error
+    // What is missing may be an old upload that the server has since swept. Otherwise it is the chat.
+    if (entry.isUploaded) return send({ ...entry, isUploaded: false }, tools)
+    notifyFailure(new Refusal('A message wasn’t sent, because its chat is no longer available'))
+  }
 }
 
 export const messageOutbox = createOutbox({ name: 'messages', send, laneOf: (entry) => entry.conversationId })
 
 export const sendText = (conversationId, text) => messageOutbox.add({ id: newId(), conversationId, text })
 
-/** `picked` is what a picker or the recorder gave, and `attachment` describes it as a Message would. */
+/** `picked` is what a picker or the recorder gave, and `attachment` describes it. A video's size counts once it is compressed. */
 export async function sendAttachment (conversationId, picked, attachment) {
-  assertWithin(UPLOAD_LIMITS[UPLOAD_KINDS[attachment.type]], attachment.sizeBytes)
+  if (attachment.type !== 'video') assertWithin(UPLOAD_LIMITS[UPLOAD_KINDS[attachment.type]], attachment.sizeBytes)
   const id = newId()
   const path = `${messageOutbox.folderOf(id)}/file${attachment.name.match(/\.\w{1,5}$/) ?? ''}`
   await keepFile(path, picked)

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Button from '../../../components/ui/Button'
 import Icon from '../../../components/ui/Icon'
 import Text from '../../../components/ui/Text'
-import { messageOutbox, uploadProgressAtom } from '../../../outbox/messages'
+import { messageOutbox, progressAtom } from '../../../outbox/messages'
 import { formatClock } from '../../../utils/chatWords'
 
 function Note ({ icon, tone = 'muted', iconTone = tone, children }) {
@@ -28,8 +28,8 @@ function Failed ({ entry: { id, failure } }) {
 }
 
 function Sending ({ entry }) {
-  const progress = useAtomValue(uploadProgressAtom)[entry.id]
-  return <Note icon='time-outline'>Sending{progress ? ` ${Math.round(progress * 100)}%` : ''}</Note>
+  const progress = useAtomValue(progressAtom)[entry.id]
+  return <Note icon='time-outline'>{progress ? `${progress.step} ${Math.round(progress.share * 100)}%` : 'Sending'}</Note>
 }
 
 /** Under a message: when it was sent and, for the member's own, how far it has got. */

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag'
-import { ok, submitPost, upload } from '../../dev/apiClient.js'
+import { ok, publishPost, submitPost, upload } from '../../dev/apiClient.js'
 import { publish } from '../../server/publishing/publish.js'
 import { makePhoto } from './footage.js'
 
@@ -19,6 +19,12 @@ export async function makeRoom (owner, { members = [], ...fields } = {}) {
 }
 
 export const uploadPhoto = async (member, look) => upload(member, await makePhoto(look), { kind: 'image' })
+
+/** A real photo post, which needs a server with a worker. */
+export async function postPhoto (member, fields, look) {
+  const clips = [{ mediaKey: await uploadPhoto(member, look), inMs: 0, outMs: 1000 }]
+  return publishPost(member, { kind: 'photo', project: { clips }, ...fields })
+}
 
 export const addRoomPhoto = async (member, room, look) =>
   member.post(`/rooms/${room.id}/media`, { mediaKey: await uploadPhoto(member, look), kind: 'photo' })

@@ -9,7 +9,7 @@ const BAD_CURSOR = 'That page is not valid'
 
 const cursor = z.string()
   .transform((text) => Buffer.from(text, 'base64url').toString().split(' '))
-  .pipe(z.tuple([z.iso.datetime(BAD_CURSOR), z.uuid(BAD_CURSOR)], BAD_CURSOR))
+  .pipe(z.tuple([z.iso.datetime(BAD_CURSOR).regex(/^[1-9]/, BAD_CURSOR), z.uuid(BAD_CURSOR)], BAD_CURSOR))
 
 export const pageQuery = z.object({ cursor: cursor.optional() })
 
@@ -20,11 +20,11 @@ export const olderThan = (position, columns) =>
 /** One row more than a page, which tells `toPage` whether another follows. */
 export const pageLimit = raw(`limit ${PAGE_SIZE + 1}`)
 
+export const cursorAfter = ([time, id]) => Buffer.from(`${time.toISOString()} ${id}`).toString('base64url')
+
 export function toPage (rows, positionOf = (row) => [row.createdAt, row.id]) {
   const items = rows.slice(0, PAGE_SIZE)
-  if (rows.length <= PAGE_SIZE) return { items, next: null }
-  const [time, id] = positionOf(items.at(-1))
-  return { items, next: Buffer.from(`${time.toISOString()} ${id}`).toString('base64url') }
+  return { items, next: rows.length > PAGE_SIZE ? cursorAfter(positionOf(items.at(-1))) : null }
 }
 
 export const searchText = boundedText(TEXT_LIMITS.search)

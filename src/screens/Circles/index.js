@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { circlesQuery, deleteCircle } from '../../api/people'
 import CircleSheet from '../../components/CircleSheet'
-import PagedList from '../../components/PagedList'
+import PagedRows from '../../components/PagedRows'
 import Screen from '../../components/Screen'
 import IconButton from '../../components/ui/IconButton'
 import IconDisc from '../../components/ui/IconDisc'
@@ -47,7 +47,7 @@ export default function Circles () {
   }
   return (
     <Screen title='Circles' right={<IconButton icon='add' label='New circle' onPress={create} />} isLoading={circles.isFetching}>
-      <PagedList query={circles} empty={empty} renderItem={({ item }) => <CircleRow circle={item} onEdit={() => setEditing({ circle: item })} />} />
+      <PagedRows query={circles} empty={empty} renderItem={({ item }) => <CircleRow circle={item} onEdit={() => setEditing({ circle: item })} />} />
       {editing && <CircleSheet circle={editing.circle} onSaved={close} onClose={close} />}
     </Screen>
   )

@@ -8,7 +8,7 @@ import AnswerButtons from '../../components/AnswerButtons'
 import ChangeButton from '../../components/ChangeButton'
 import CountedTabs from '../../components/CountedTabs'
 import HandleForm from '../../components/HandleForm'
-import PagedList from '../../components/PagedList'
+import PagedRows from '../../components/PagedRows'
 import PersonRow from '../../components/PersonRow'
 import Screen from '../../components/Screen'
 import { useWhileFocused } from '../../hooks/useWhileFocused'
@@ -61,7 +61,7 @@ export default function Friends () {
     <Screen title='Friends' isLoading={people.isFetching}>
       <HandleForm label='Find someone by handle' verb='Find' onSubmit={openProfile} />
       <CountedTabs tabs={tabs} value={tab} onChange={setTab} />
-      <PagedList key={tab} query={people} {...list} />
+      <PagedRows key={tab} query={people} {...list} />
     </Screen>
   )
 }

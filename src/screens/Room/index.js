@@ -27,7 +27,7 @@ function Inside ({ room }) {
       <CountedTabs tabs={TABS} value={tab} onChange={setTab} />
     </>
   )
-  return <List room={room} header={header} />
+  return <List key={room.myRights.view} room={room} header={header} />
 }
 
 export default function Room ({ id }) {

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { inviteToRoom, roomMembersQuery, roomQuery } from '../../api/rooms'
 import CountedTabs from '../../components/CountedTabs'
 import HandleForm from '../../components/HandleForm'
-import PagedList from '../../components/PagedList'
+import PagedRows from '../../components/PagedRows'
 import QueryFallback from '../../components/QueryFallback'
 import Screen from '../../components/Screen'
 import { useWhileFocused } from '../../hooks/useWhileFocused'
@@ -33,7 +33,7 @@ function Seats ({ room }) {
           <CountedTabs tabs={tabs} value={status} onChange={setStatus} />
         </>
       )}
-      <PagedList
+      <PagedRows
         key={status}
         query={seats}
         empty={EMPTY[status]}

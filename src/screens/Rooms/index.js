@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { meQuery } from '../../api/accounts'
 import { roomsQuery } from '../../api/rooms'
 import CountedTabs from '../../components/CountedTabs'
-import PagedList from '../../components/PagedList'
+import PagedRows from '../../components/PagedRows'
 import Screen from '../../components/Screen'
 import SearchField from '../../components/SearchField'
 import IconButton from '../../components/ui/IconButton'
@@ -21,7 +21,7 @@ const NO_MATCH = { icon: 'search-outline', title: 'No public room found', messag
 
 function RoomList ({ filter, empty }) {
   const rooms = useInfiniteQuery(useWhileFocused({ ...roomsQuery(filter), placeholderData: keepPreviousData }))
-  return <PagedList query={rooms} empty={empty} renderItem={({ item }) => <RoomRow room={item} />} />
+  return <PagedRows query={rooms} empty={empty} renderItem={({ item }) => <RoomRow room={item} />} />
 }
 
 function Discover () {
@@ -43,7 +43,7 @@ export default function Rooms () {
   const isLoading = useIsFetching({ queryKey: ['rooms'] }) > 0
   const tabs = { mine: { title: 'Mine' }, invites: { title: 'Invites', count: inviteCount }, discover: { title: 'Discover' } }
   const noRooms = {
-    icon: 'people-circle-outline',
+    icon: 'people-outline',
     title: 'No rooms yet',
     message: 'A room is a shared place for photos, videos and talk.',
     actions: [{ title: 'Create a room', onPress: createRoom }, { title: 'Find public rooms', onPress: () => setTab('discover') }]

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { blockedQuery, setBlocked } from '../../api/people'
 import ChangeButton from '../../components/ChangeButton'
-import PagedList from '../../components/PagedList'
+import PagedRows from '../../components/PagedRows'
 import Screen from '../../components/Screen'
 import IconDisc from '../../components/ui/IconDisc'
 import Row from '../../components/ui/Row'
@@ -17,7 +17,7 @@ export default function BlockedUsers () {
   const blocked = useInfiniteQuery(blockedQuery)
   return (
     <Screen title='Blocked users' isLoading={blocked.isFetching}>
-      <PagedList query={blocked} empty={EMPTY} renderItem={renderBlocked} />
+      <PagedRows query={blocked} empty={EMPTY} renderItem={renderBlocked} />
     </Screen>
   )
 }

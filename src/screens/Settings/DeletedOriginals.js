@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { deletedOriginalsQuery } from '../../api/accounts'
 import { deletePost } from '../../api/posts'
-import PagedList from '../../components/PagedList'
+import PagedRows from '../../components/PagedRows'
 import Screen from '../../components/Screen'
 import Button from '../../components/ui/Button'
 import Row from '../../components/ui/Row'
@@ -17,7 +17,7 @@ const QUESTION = { title: 'Take down its remixes?', message: 'Every post made fr
 
 function OriginalRow ({ post: { id, kind, createdAt, deletedAt } }) {
   const takeDown = useConfirmedChange(QUESTION, () => deletePost(id, { withRemixes: true }))
-  const postedAt = new Date(createdAt).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' })
+  const postedAt = new Date(createdAt).toLocaleString(undefined, { dateStyle: 'medium' })
   const title = `${kind === 'vibe' ? 'Vibe' : 'Photo'} from ${postedAt}`
   return (
     <Row
@@ -32,7 +32,7 @@ export default function DeletedOriginals () {
   const originals = useInfiniteQuery(deletedOriginalsQuery)
   return (
     <Screen title='Deleted posts' isLoading={originals.isFetching}>
-      <PagedList query={originals} empty={EMPTY} renderItem={({ item }) => <OriginalRow post={item} />} />
+      <PagedRows query={originals} empty={EMPTY} renderItem={({ item }) => <OriginalRow post={item} />} />
     </Screen>
   )
 }

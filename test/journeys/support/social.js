@@ -1,11 +1,4 @@
-import { publishPost } from '../../../dev/apiClient.js'
-import { uploadPhoto } from '../../helpers/social.js'
 import { button } from './fixtures.js'
-
-export async function postPhoto (member, fields, look) {
-  const clips = [{ mediaKey: await uploadPhoto(member, look), inMs: 0, outMs: 1000 }]
-  return publishPost(member, { kind: 'photo', project: { clips }, ...fields })
-}
 
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 

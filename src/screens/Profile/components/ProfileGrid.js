@@ -16,7 +16,7 @@ const NONE_OF_MINE = {
   message: 'You choose who sees each one.',
   actions: [{ title: 'Make a Vibe', onPress: () => router.navigate('/camera') }]
 }
-const NONE_OF_THEIRS = { icon: 'images-outline', title: 'No posts to show', message: 'Whatever they share with you appears here.' }
+const NONE_OF_THEIRS = { icon: 'images-outline', title: 'No posts to show', message: 'Posts shared with you appear here.' }
 
 export default function ProfileGrid ({ user, isMine }) {
   const posts = useInfiniteQuery(useWhileFocused(profilePostsQuery(user.handle)))

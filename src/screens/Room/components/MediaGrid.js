@@ -9,7 +9,7 @@ import { useWhileFocused } from '../../../hooks/useWhileFocused'
 import MediaTile from './MediaTile'
 
 const EMPTY = { icon: 'images-outline', title: 'No media yet', message: 'Photos, videos and Vibes shared here appear in this grid.' }
-const MEMBERS_ONLY = { icon: 'lock-closed-outline', title: 'For members only', message: 'Only members see this room’s photos and videos.' }
+const MEMBERS_ONLY = { icon: 'lock-closed-outline', title: 'For members only', message: 'Only members see this room’s media.' }
 
 export default function MediaGrid ({ room, header }) {
   const grid = useInfiniteQuery(useWhileFocused(roomGridQuery(room.id)))

@@ -10,9 +10,13 @@ import { notifyFailure } from '../../../utils/notify'
 export default function RoomMenu ({ room: { id, name, myRole } }) {
   const question = { title: `Leave ${name}?`, message: 'What you added stays in the room, unless you delete it first.', verb: 'Leave room' }
   const leave = useConfirmedChange(question, () => leaveRoom(id))
-  const share = { label: 'Share link', icon: 'link', onPress: () => shareLink(`/room/${id}`).catch(notifyFailure) }
-  const choices = myRole === 'owner'
-    ? [share, { label: 'Room settings', icon: 'settings-outline', onPress: () => router.push(`/room/${id}/settings`) }]
-    : [share, reportChoice('room', id), myRole && { label: 'Leave', icon: 'exit-outline', isDestructive: true, onPress: leave }]
-  return <IconButton icon='ellipsis-horizontal' label='Room options' onPress={() => openMenu({ title: name, choices })} />
+  const choices = [reportChoice('room', id), myRole && { label: 'Leave', icon: 'exit-outline', isDestructive: true, onPress: leave }]
+  return (
+    <>
+      <IconButton icon='share-outline' label='Share link' onPress={() => shareLink(`/room/${id}`).catch(notifyFailure)} />
+      {myRole === 'owner'
+        ? <IconButton icon='settings-outline' label='Room settings' onPress={() => router.push(`/room/${id}/settings`)} />
+        : <IconButton icon='ellipsis-horizontal' label='Room options' onPress={() => openMenu({ title: name, choices })} />}
+    </>
+  )
 }

@@ -1,5 +1,5 @@
 import { messageTextSchema } from '@sotto/core/chat'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { createTypingTeller } from '../../../api/typing'
 import PermissionHelp from '../../../components/PermissionHelp'
@@ -20,6 +20,7 @@ import { useVoicePlayback } from './VoicePlayback'
 
 function useWriting (conversationId) {
   const [text, setText] = useUnsentText(conversationId)
+  const field = useRef(null)
   const [tellTyping] = useState(() => createTypingTeller(conversationId))
   const { data: message, error } = messageTextSchema.safeParse(text)
 
@@ -30,21 +31,22 @@ function useWriting (conversationId) {
   function send () {
     if (!message) return
     change('')
+    field.current.focus()
     sendText(conversationId, message).catch((failure) => {
       setText(text)
       notifyFailure(failure)
     })
   }
-  return { text, isEmpty: message === '', error: error?.issues[0].message, change, send }
+  return { field, text, isEmpty: message === '', error: error?.issues[0].message, change, send }
 }
 
 function MainButton ({ writing: { isEmpty, error, send }, voice, hold }) {
   const styles = useStyles()
   const lit = { icon: 'arrow-up', tone: 'onAccent', style: styles.lit }
-  if (voice.isOpen && !hold.grip) return <IconButton key='send' {...lit} label='Send voice message' onPress={() => voice.send()} />
   if (!isEmpty) return <IconButton key='send' {...lit} label='Send' disabled={Boolean(error)} onPress={send} />
+  if (voice.isOpen && !hold.grip) return <IconButton {...lit} label='Send voice message' {...hold.handlers} />
   const look = hold.grip ? { ...lit, icon: 'mic' } : { icon: 'mic-outline', tone: 'accentText', style: styles.resting }
-  return <IconButton key='record' label='Record a voice message' {...look} {...hold.handlers} />
+  return <IconButton {...look} label='Record a voice message' {...hold.handlers} />
 }
 
 export default function Composer ({ conversationId }) {

@@ -4,7 +4,7 @@ import { themedStyles, TYPE, useTheme } from '../../../theme'
 
 const IS_WEB = Platform.OS === 'web'
 
-export default function MessageField ({ writing: { text, change, send } }) {
+export default function MessageField ({ writing: { field, text, change, send } }) {
   const styles = useStyles()
   const theme = useTheme()
 
@@ -17,6 +17,7 @@ export default function MessageField ({ writing: { text, change, send } }) {
 
   return (
     <TextInput
+      ref={field}
       multiline
       aria-label='Message'
       placeholder='Message'

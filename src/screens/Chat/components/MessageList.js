@@ -14,7 +14,7 @@ import { useReadReceipt } from '../hooks/useReadReceipt'
 import { rowsOf } from '../rows'
 import MessageRow from './MessageRow'
 
-const NEAR_LATEST_PX = 200
+const NEAR_LATEST_PX = 60
 
 // New messages push the list along only for a reader who is at its end.
 const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_LATEST_PX }
@@ -65,6 +65,7 @@ function Thread ({ chat, history: { hasNextPage, isFetching, isFetchingNextPage,
         onScroll={({ nativeEvent }) => setAtLatest(nativeEvent.contentOffset.y < NEAR_LATEST_PX)}
         onEndReached={hasNextPage && !isFetching ? () => fetchNextPage() : undefined}
         onEndReachedThreshold={1}
+        ListHeaderComponent={<TypingNote chat={chat} />}
         ListFooterComponent={isFetchingNextPage ? <Spinner label='Loading earlier messages' /> : null}
       />
       {!isAtLatest && (
@@ -83,8 +84,7 @@ export default function MessageList ({ chat, history, myId }) {
     <View style={styles.list}>
       {rows.length
         ? <Thread chat={chat} history={history} rows={rows} myId={myId} />
-        : <ScrollView contentContainerStyle={styles.blank}>{blank}</ScrollView>}
-      <TypingNote chat={chat} />
+        : <ScrollView contentContainerStyle={styles.blank}>{blank}<TypingNote chat={chat} /></ScrollView>}
     </View>
   )
 }
@@ -93,5 +93,5 @@ const useStyles = themedStyles((theme) => ({
   list: { flex: 1 },
   blank: { flexGrow: 1 },
   typing: { minHeight: 20, paddingHorizontal: 16 },
-  latest: { position: 'absolute', right: 12, bottom: 28, backgroundColor: theme.raised, boxShadow: theme.shadow }
+  latest: { position: 'absolute', right: 12, bottom: 12, backgroundColor: theme.raised, boxShadow: theme.shadow }
 }))

@@ -9,7 +9,7 @@ const ANYWHERE_PX = 2000
 
 /**
  * Press handlers for the microphone. Holding records until the finger lifts, and sliding left first discards.
- * A tap, a key or a screen reader records hands-free. `grip` is 'holding', 'slid' or null.
+ * A tap, a key or a screen reader records hands-free, and a second one sends. `grip` is 'holding', 'slid' or null.
  */
 export function useHoldToRecord (voice) {
   const [grip, setGrip] = useState(null)
@@ -19,13 +19,14 @@ export function useHoldToRecord (voice) {
     delayLongPress: HOLD_MS,
     pressRetentionOffset: ANYWHERE_PX,
     onPressIn ({ nativeEvent }) {
-      press.current = { startX: nativeEvent.pageX }
+      press.current = { startX: nativeEvent.pageX, begins: !voice.isOpen }
+      if (voice.isOpen) return
       setGrip('holding')
       feelTap()
       voice.begin()
     },
     onLongPress () {
-      press.current.isHold = true
+      press.current = { startX: press.current.startX, isHold: true }
     },
     onPressMove ({ nativeEvent }) {
       const isSlid = press.current.startX - nativeEvent.pageX > SLIDE_PX
@@ -36,7 +37,11 @@ export function useHoldToRecord (voice) {
       if (grip === 'slid') voice.discard()
       else if (press.current.isHold) voice.send()
     },
-    onPress: voice.begin
+    onPress () {
+      if (press.current.begins) press.current = {}
+      else if (voice.isOpen) voice.send()
+      else voice.begin()
+    }
   }
   return { grip, handlers }
 }

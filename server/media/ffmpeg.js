@@ -19,7 +19,9 @@ async function run (command, args, { signal, input = [] } = {}) {
   signal?.throwIfAborted()
   // Without `no_proxy`, FFmpeg would fetch the gateway's addresses through the machine's proxy.
   const env = { ...process.env, no_proxy: '*' }
-  const child = spawn(command, args.map(String), { env, signal, timeout: LIMITS[command].ms, killSignal: 'SIGKILL' })
+  const child = spawn(command, args.map(String), { env, signal, killSignal: 'SIGKILL' })
+  // Not spawn's own `timeout`, which keeps the process alive if the command is missing.
+  const timer = setTimeout(() => child.kill('SIGKILL'), LIMITS[command].ms)
   if (child.pid) setPriority(child.pid, Math.max(NICENESS, getPriority()))
   const chunks = []
   let log = ''
@@ -28,7 +30,7 @@ async function run (command, args, { signal, input = [] } = {}) {
   // A child that stops reading says why with its exit code.
   pipeline(input, child.stdin).catch(() => {})
 
-  const [code] = await once(child, 'close')
+  const [code] = await once(child, 'close').finally(() => clearTimeout(timer))
   if (child.killed) throw new Refusal('This file is too long or too heavy to process')
   if (code === null) throw new Error(`${command} was stopped by ${child.signalCode}`)
   if (code !== 0) throw new FfmpegError(log)

@@ -13,10 +13,16 @@ const OVERRUN_MS = 250
 
 const STILL = { isStill: true, index: 0, color: { range: 'pc' }, turn: {} }
 
-function checkPicture ({ video, image }, { outMs }) {
-  if (!video && !image) throw new Refusal(NO_PICTURE)
-  if (video && outMs > video.lengthSec * 1000 + OVERRUN_MS + 0.5) {
-    throw new Refusal(`It is trimmed past the end of its video, which lasts ${video.lengthSec.toFixed(1)} seconds`)
+/** How long a player says that some tracks last together. */
+const playingSec = (tracks) =>
+  Math.max(...tracks.map((track) => track.startSec + track.lengthSec)) - Math.min(...tracks.map((track) => track.startSec))
+
+function checkPicture ({ video, audio, image }, { outMs }) {
+  if (image) return
+  if (!video) throw new Refusal(NO_PICTURE)
+  const lengthSec = playingSec([video, audio].filter(Boolean))
+  if (outMs > Math.round(lengthSec * 1000) + OVERRUN_MS) {
+    throw new Refusal(`It is trimmed past the end of its video, which lasts ${lengthSec.toFixed(1)} seconds`)
   }
 }
 

@@ -63,3 +63,11 @@ export function realFiles () {
   if (!folder || !existsSync(path.join(folder, 'manifest.json'))) return []
   return JSON.parse(readFileSync(path.join(folder, 'manifest.json'))).map((entry) => ({ ...entry, path: path.resolve(folder, entry.file) }))
 }
+
+/** An MP4 whose first track is shown through a display matrix: `[0, 1, -1, 0]` turns it a quarter clockwise. */
+export function withMatrix (mp4, [a, b, c, d]) {
+  const patched = Buffer.from(mp4)
+  const matrixAt = patched.indexOf('tkhd') + 44
+  for (const [index, value] of [a, b, 0, c, d].entries()) patched.writeInt32BE(value * 0x10000, matrixAt + 4 * index)
+  return patched
+}

@@ -8,6 +8,8 @@ import { render } from '../../render/index.js'
 
 const TRIES = 3
 const PROGRESS_STEP = 0.02
+const OUR_FAULT = 'Something went wrong on our side while making this post. Try again.'
+const DISK_FULL = 'Sotto’s storage is full at the moment. Try again later.'
 
 /** Each id that the edit names (upload, post or track) with its stored file. */
 async function openSources ({ db, media }, { authorId, edit }) {
@@ -32,23 +34,32 @@ function progressReporter ({ db, log }, postId) {
   }
 }
 
+/** The sentence that an error fails the post with, or null if another try may succeed. */
+function reasonFor (err, { log, job }) {
+  if (err instanceof Refusal || err instanceof ApiError) return err.message
+  const isDiskFull = err.code === 'ENOSPC'
+  if (!isDiskFull && job.attempts < TRIES) return null
+  log.error({ err }, 'render failed')
+  return isDiskFull ? DISK_FULL : OUR_FAULT
+}
+
 export default async function renderPost (context) {
-  const { db, log, job, signal, payload: { postId } } = context
+  const { db, job, signal, payload: { postId } } = context
   const post = await db.row(sql`select id, author_id, kind, edit from posts where ${isProcessing(postId)}`)
   if (!post) return
-  const fail = (reason) => db.rows(sql`update posts set status = 'failed', failure = ${reason} where ${isProcessing(postId)}`)
+  async function fail (reason) {
+    await db.rows(sql`update posts set status = 'failed', failure = ${reason} where ${isProcessing(postId)}`)
+  }
+  // Only a job that killed its worker gets past its tries.
+  if (job.attempts > TRIES) return fail(OUR_FAULT)
+
   try {
     const sources = await openSources(context, post)
     const onProgress = progressReporter(context, postId)
     await publish(context, post, await render({ kind: post.kind, edit: post.edit, sources, onProgress, signal }))
   } catch (err) {
-    if (signal.aborted) throw err
-    if (err instanceof Refusal || err instanceof ApiError) {
-      await fail(err.message)
-      return
-    }
-    if (job.attempts < TRIES) throw err
-    log.error({ err }, 'render failed')
-    await fail('Something went wrong on our side while making this post. Try again.')
+    const reason = !signal.aborted && reasonFor(err, context)
+    if (!reason) throw err
+    await fail(reason)
   }
 }

@@ -6,6 +6,6 @@ export async function openMedia (path) {
   const read = (start, end) => readPart(path, start, end)
   return new Input({
     formats: [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS],
-    source: new CustomSource({ getSize: () => fileSize(path), read, prefetchProfile: 'fileSystem' })
+    source: new CustomSource({ getSize: () => fileSize(path), read, prefetchProfile: 'network' })
   })
 }

@@ -13,7 +13,8 @@ const INWARD_REACH_PX = 12
 
 const Handle = memo(function Handle ({ list, id, edge, label, inwardPx }) {
   const styles = useStyles()
-  const gesture = useMemo(() => dragGesture(() => dragItem({ list, id }, edge)).withTestId(edge).minDistance(0), [list, id, edge])
+  // Not 0: a drag that is active before the scrub has begun doesn't cancel it, and then both run.
+  const gesture = useMemo(() => dragGesture(() => dragItem({ list, id }, edge)).withTestId(edge).minDistance(1), [list, id, edge])
   const [outside, inside] = edge === 'startMs' ? ['left', 'right'] : ['right', 'left']
   return (
     <GestureDetector gesture={gesture}>

@@ -18,12 +18,12 @@ async function targetFor (path) {
 
 /**
  * Makes a kept video smaller for upload, into another kept file. One that is lean already is copied as it is, and so is one
- * that this device can't encode, as long as it is within the limit.
+ * that this device can't read or encode, as long as it is within the limit.
  */
 export async function compressVideo (fromPath, toPath, { signal, onProgress } = {}) {
   const size = await fileSize(fromPath)
-  const { bytes, ...target } = await targetFor(fromPath)
-  const isWorthIt = bytes < SHARE_OF_LIMIT * size
+  const target = await targetFor(fromPath).catch(() => null)
+  const isWorthIt = target && target.bytes < SHARE_OF_LIMIT * size
   if (isWorthIt && await encodeVideo(fromPath, toPath, { ...target, signal, onProgress })) return
   if (size > UPLOAD_LIMITS.video.max) throw new Refusal(UPLOAD_LIMITS.video.message)
   await copyFile(fromPath, toPath)

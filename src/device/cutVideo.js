@@ -13,11 +13,14 @@ async function formatLike (input) {
   return new (format === QTFF ? MovOutputFormat : Mp4OutputFormat)({ fastStart: false })
 }
 
+// Old x264 wrote 4:4:4 with a flaw, and only the first frame tells a decoder to correct it.
+const needsFirstFrame = async (track) => /^avc[13]\.f4/i.test(await track.getCodecParameterString())
+
 /** From the keyframe before a stretch to the frame after it, which in a screen recording may be seconds away. */
 async function spanAround (track, fromSec, toSec) {
   const { EncodedPacketSink } = await import('mediabunny')
   const packets = new EncodedPacketSink(track)
-  const first = await packets.getKeyPacket(fromSec - MARGIN_SEC, VERIFIED)
+  const first = await needsFirstFrame(track) ? null : await packets.getKeyPacket(fromSec - MARGIN_SEC, VERIFIED)
   let after = await packets.getPacket(toSec + MARGIN_SEC)
   while (after && after.timestamp <= toSec + MARGIN_SEC) after = await packets.getNextPacket(after)
   return { start: first?.timestamp ?? 0, end: after ? after.timestamp + 0.001 : undefined }

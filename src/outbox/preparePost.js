@@ -24,7 +24,8 @@ async function cutToUse (plan, asset, { folder, ...job }) {
 
   for (const [index, stretch] of stretches.entries()) {
     const [id, path] = [`${asset.id}/${index}`, copyPathOf(asset, folder, `cut-${index}-`)]
-    const startMs = await cutVideo(source, path, { ...stretch, ...job })
+    // The server reads more formats than the cutter does, so a source that can't be cut goes whole.
+    const startMs = await cutVideo(source, path, { ...stretch, ...job }).catch(() => null)
     if (startMs === null) return
     plan.edit = withExcerpt(plan.edit, asset.id, { ...stretch, id, startMs })
     plan.sources.push({ id, path, kind: 'video' })
@@ -38,7 +39,7 @@ async function drawOverlay (id, project, { folder }) {
 }
 
 async function withinLimit ({ id, path, kind }, job) {
-  if (kind === 'video' && await fileSize(path) > UPLOAD_LIMITS.video.max) {
+  if (kind === 'video' && !job.signal.aborted && await fileSize(path) > UPLOAD_LIMITS.video.max) {
     await compressVideo(path, `${path}.mp4`, job)
     path += '.mp4'
   }

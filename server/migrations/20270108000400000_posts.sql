@@ -20,6 +20,10 @@ create table posts (
   room_id uuid references rooms on delete set null,
   -- Posted while only its room's members could view: it stays theirs if the room opens up.
   members_only boolean not null default true,
+  -- Posts that share an audience, so that a list can skip those not meant for its viewer. It grants nothing.
+  channel text generated always as (case
+    when audience = 'public' or (audience = 'room' and not members_only) then 'open'
+    else coalesce(circle_id::text, room_id::text, audience) end) stored,
   allow_remix boolean not null default false,
   allow_comments boolean not null default true,
   created_at timestamptz(3) not null default now(),
@@ -31,7 +35,9 @@ create index posts_by_room on posts (room_id, created_at, id) where room_id is n
 create index on posts (author_id, created_at, id) where deleted_at is not null;
 create index on posts (author_id, created_at, id) where allow_remix and kind = 'vibe' and deleted_at is null;
 create index on posts (created_at, id) where audience = 'public' and allow_remix and kind = 'vibe' and deleted_at is null;
-create index on posts (circle_id) where circle_id is not null;
+create index on posts (author_id, channel, created_at, id) where deleted_at is null;
+create index on posts (author_id, created_at, id) where channel in ('open', 'friends') and deleted_at is null;
+create index on posts (circle_id, created_at, id) where circle_id is not null;
 create index on posts (author_id) where status = 'processing' and deleted_at is null;
 
 create table post_sources (

@@ -1,9 +1,7 @@
 import sql, { join } from 'sql-template-tag'
-import { friendIdsOf } from '../../access/people.js'
 import { pageLimit } from '../../db/paging.js'
 
-// Circles hold only friends, so friends' streams already carry their circle posts.
-export const authorsOf = (userId) => sql`select ${userId}::uuid as id union all ${friendIdsOf(userId)}`
+export const circlesOf = (userId) => sql`select circle_id as id from circle_members where user_id = ${userId}`
 
 export const roomsOf = (userId) => sql`
   select room_id as id from room_members where user_id = ${userId} and status = 'active'

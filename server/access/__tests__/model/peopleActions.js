@@ -76,7 +76,7 @@ export function unblock (world, actor, dice) {
 
 export function saveCircle (world, actor, dice) {
   const circle = living(world.circles).find(({ owner }) => owner === actor)
-  const chosen = world.members.filter((member) => dice.chance(actor.friends.has(member) ? 0.7 : 0.1))
+  const chosen = world.members.filter((member) => dice.chance(actor.friends.has(member) ? 0.6 : 0.1))
   const body = { name: 'Circle', memberIds: chosen.map(({ id }) => id) }
   const members = new Set(chosen)
   return actor.friends.size > 0 && {

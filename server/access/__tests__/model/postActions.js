@@ -2,10 +2,10 @@ import {
   descendsFrom, findsRoom, hasPrivateLimit, isOpen, isPermitted, listsPost, living, moderatesPost, refusal, seesComment, seesPost, THREADS
 } from './world.js'
 
-const MOST_POSTS = 7
+const MOST_POSTS = 9
 
 function draftOf (world, author, dice, sources) {
-  const audience = dice.pick(['public', 'public', 'friends', 'circle', 'room', 'room'])
+  const audience = dice.pick(['public', 'friends', 'circle', 'circle', 'circle', 'room', 'room', 'room'])
   const pool = { circle: world.circles, room: world.rooms }[audience]
   if (pool?.length === 0) return null
   const draft = { type: 'post', author, sources, audience, topic: dice.pick(world.topics), likers: new Set(), isPublished: false }
@@ -43,7 +43,10 @@ function submitting (world, author, dice, sources) {
 export const post = (world, actor, dice) => submitting(world, actor, dice, [])
 
 export function remix (world, actor, dice) {
-  const sources = new Set([dice.pick(world.posts), ...dice.chance(0.3) ? [dice.pick(world.posts)] : []])
+  const first = dice.chance(0.4) ? world.posts.at(-1) : dice.pick(world.posts)
+  // Remixing one's own post is nearly always allowed, and would crowd out the rest.
+  if (first?.author === actor && dice.chance(0.8)) return null
+  const sources = new Set(dice.chance(0.3) ? [first, dice.pick(world.posts)] : [first])
   return world.posts.length > 0 && submitting(world, actor, dice, [...sources])
 }
 

@@ -8,11 +8,11 @@ import { attach, chatRow, downloadFrom, holdMicrophone, messageField, messagesIn
 import { button, expect, openTab, test } from './support/fixtures.js'
 
 /** Ana's app, open on her chat with Ben, who is on a plain socket. */
-async function anaAndBen ({ server, openApp }) {
+async function anaAndBen ({ server, openApp }, device) {
   const [ana, ben] = await friendsOnline(server, 'Ana', 'Ben')
   const chat = await makeDirect(ben, ana)
   await ben.say(chat, 'Hello Ana')
-  const page = await openApp(ana)
+  const page = await openApp(ana, device)
   await openChat(page, 'Ben')
   await expect(messageWith(page, 'Hello Ana')).toBeVisible()
   return { ana, ben, chat, page }
@@ -135,6 +135,14 @@ test('a conversation carries typing, receipts, markup as text, photos, videos an
   await expect(messageWith(page, 'Line 69')).toBeInViewport()
   await button(page, 'Back').click()
   await expect(page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible()
+})
+
+test('on a touch screen one tap starts a voice message and another sends it', async ({ server, openApp }) => {
+  const { page } = await anaAndBen({ server, openApp }, { hasTouch: true })
+  await button(page, 'Record a voice message').tap()
+  await expect(page.getByRole('timer')).toHaveText(/[1-9]/)
+  await button(page, 'Send voice message').tap()
+  await expect(page.getByRole('button', { name: 'Play voice message' })).toBeVisible()
 })
 
 test('the admin adds and removes people, and leaving passes the role on', async ({ server, openApp }) => {

@@ -17,6 +17,7 @@ jest.mock('expo-audio', () => {
 jest.mock('expo-router', () => ({ useIsFocused: () => true }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-video', () => ({}))
+jest.mock('react-native-compressor', () => ({}))
 jest.mock('../../../api/media', () => ({ ...jest.requireActual('../../../api/media'), uploadFile: async () => 'uploaded' }))
 jest.mock('../../../device/files')
 jest.mock('../../../hooks/useDiscardQuestion', () => ({ useDiscardQuestion () {} }))

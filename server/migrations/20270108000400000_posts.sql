@@ -34,7 +34,7 @@ create index posts_by_author on posts (author_id, created_at, id) where deleted_
 create index posts_by_room on posts (room_id, created_at, id) where room_id is not null;
 create index on posts (author_id, created_at, id) where deleted_at is not null;
 create index on posts (author_id, created_at, id) where allow_remix and kind = 'vibe' and deleted_at is null;
-create index on posts (created_at, id) where audience = 'public' and allow_remix and kind = 'vibe' and deleted_at is null;
+create index on posts (created_at, id) where channel = 'open' and allow_remix and kind = 'vibe' and deleted_at is null;
 create index on posts (author_id, channel, created_at, id) where deleted_at is null;
 create index on posts (author_id, created_at, id) where channel in ('open', 'friends') and deleted_at is null;
 create index on posts (circle_id, created_at, id) where circle_id is not null;

@@ -15,6 +15,6 @@ export default operation({
   run: ({ db, userId, query: { cursor } }) => readPostPage(db, userId, merged([
     newestOf(authorsOf(userId), (id) => remixableVibes(userId, cursor, sql`post.author_id = ${id}`)),
     newestOf(roomsOf(userId), (id) => remixableVibes(userId, cursor, sql`post.room_id = ${id}`)),
-    sql`${remixableVibes(userId, cursor, sql`post.audience = 'public'`)} ${pageLimit}`
+    sql`${remixableVibes(userId, cursor, sql`post.channel = 'open'`)} ${pageLimit}`
   ]))
 })

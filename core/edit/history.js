@@ -5,13 +5,13 @@ export const UNDO_STEPS = 200
 export const historyOf = (project) => ({ past: [], present: project, future: [] })
 
 // An asset's waveform can be long, so only the parts that an edit replaced are compared.
-const isSame = (one, other) =>
+export const isSameProject = (one, other) =>
   Object.keys(one).every((name) => one[name] === other[name] || JSON.stringify(one[name]) === JSON.stringify(other[name]))
 
 /** The history with one more step. An edit that changes nothing makes none. */
 export function record (history, edited) {
   const present = withoutUnusedAssets(edited)
-  if (isSame(present, history.present)) return history
+  if (isSameProject(present, history.present)) return history
   return { past: [...history.past, history.present].slice(-UNDO_STEPS), present, future: [] }
 }
 

@@ -18,19 +18,23 @@ export const projectAtom = atom((get) => get(gestureAtom) ?? get(historyAtom).pr
 
 export const editAtom = atom((get) => resolve(get(projectAtom)))
 
-const chosenAtom = atom(null)
+function atomWhileItemLasts (selectionIn) {
+  const valueAtom = atom(null)
+  function read (get) {
+    const selection = selectionIn(get(valueAtom))
+    return selection && !itemOf(get(projectAtom), selection) ? null : get(valueAtom)
+  }
+  return atom(read, (get, set, value) => set(valueAtom, value))
+}
 
 /** `{ list, id }`, where `list` is 'clips', 'effects', 'overlays', 'takes' or 'music'; or null, also once the item is gone. */
-export const selectionAtom = atom(
-  (get) => get(chosenAtom) && itemOf(get(projectAtom), get(chosenAtom)) ? get(chosenAtom) : null,
-  (get, set, selection) => set(chosenAtom, selection)
-)
+export const selectionAtom = atomWhileItemLasts((selection) => selection)
 
 export const select = (selection) => store.set(selectionAtom, selection)
 
 export const durationAtom = atom((get) => durationOf(get(projectAtom).clips))
 
-export const sheetAtom = atom(null)
+export const sheetAtom = atomWhileItemLasts((sheet) => sheet?.props?.selection)
 
 export const clock = createClock(() => store.get(durationAtom))
 

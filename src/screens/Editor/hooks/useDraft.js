@@ -2,9 +2,10 @@ import { useFocusEffect, useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useAtomValue } from 'jotai'
 import { useCallback, useEffect, useState } from 'react'
+import { AppState } from 'react-native'
 import { askToConfirm } from '../../../utils/dialogs'
 import { abandonUnsaved, closeDraft, openDraft, saveFailureAtom } from '../saving'
-import { clock, draftIdAtom } from '../state'
+import { clock, commitEdit, draftIdAtom } from '../state'
 
 const LEAVE_UNSAVED = {
   title: 'Leave without saving?',
@@ -21,13 +22,23 @@ function useUnsavedGuard () {
   })
 }
 
+function rest () {
+  clock.pause()
+  commitEdit()
+}
+
 /** Keeps a draft open while the screen lives, and reads it again each time the screen is uncovered. */
 export function useDraft (draftId) {
   const [{ isLoaded, error }, setOutcome] = useState({})
   const load = useCallback(() => openDraft(draftId).then(() => ({ isLoaded: true }), (error) => ({ error })).then(setOutcome), [draftId])
   useFocusEffect(useCallback(() => {
     load()
-    return () => clock.pause()
+    // Another tab of the browser may have edited the draft meanwhile.
+    const watch = AppState.addEventListener('change', (state) => state === 'active' ? load() : rest())
+    return () => {
+      watch.remove()
+      rest()
+    }
   }, [load]))
   useEffect(() => () => closeDraft(draftId), [draftId])
   useUnsavedGuard()

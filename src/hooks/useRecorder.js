@@ -13,9 +13,9 @@ const at = (status) => ({ status, level: 0, durationMs: 0 })
  * Records the microphone. `status` is 'idle', 'starting', 'recording' or 'denied', and `level` runs from 0 to 1.
  * `start()` resolves to whether recording began. `stop()` resolves to a picked file with its `durationMs`, or to
  * null if there is none yet. When a call, leaving the app or unmounting ends a recording, `onInterrupted` gets it.
- * `isRaw` turns off a browser's voice processing.
+ * With `isExact` a browser records without voice processing, and loses nothing at the end.
  */
-export function useRecorder ({ isRaw, onInterrupted } = {}) {
+export function useRecorder ({ isExact, onInterrupted } = {}) {
   const [state, setState] = useState(at('idle'))
   const attempt = useRef(null)
 
@@ -25,7 +25,7 @@ export function useRecorder ({ isRaw, onInterrupted } = {}) {
     let status = 'idle'
     setState(at('starting'))
     try {
-      const live = await captureMicrophone({ isRaw })
+      const live = await captureMicrophone({ isExact })
       if (!live) status = 'denied'
       else if (mine.isStopped) await live.finish()
       else [mine.live, status] = [live, 'recording']

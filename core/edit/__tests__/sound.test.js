@@ -85,9 +85,9 @@ test('a take has room from the first free moment up to the next take', () => {
 })
 
 test('the countdown and the recorder’s delay are taken out of a take', () => {
-  assert.deepEqual(trimLeadIn({ cueMs: 3000, timedMs: 5000, fileMs: 4812, roomMs: 9000 }), { inMs: 2812, outMs: 4812 })
-  assert.deepEqual(trimLeadIn({ cueMs: 3000, timedMs: 5000, fileMs: 5000, roomMs: 1500 }), { inMs: 3000, outMs: 4500 })
-  assert.throws(() => trimLeadIn({ cueMs: 3000, timedMs: 3050, fileMs: 3000, roomMs: 9000 }), /too short/)
+  assert.deepEqual(trimLeadIn({ cueMs: 3000, delayMs: 188, fileMs: 4812, roomMs: 9000 }), { inMs: 2812, outMs: 4812 })
+  assert.deepEqual(trimLeadIn({ cueMs: 3000, delayMs: 0, fileMs: 5000, roomMs: 1500 }), { inMs: 3000, outMs: 4500 })
+  assert.throws(() => trimLeadIn({ cueMs: 3000, delayMs: 50, fileMs: 3000, roomMs: 9000 }), /too short/)
 })
 
 test('first volumes come from loudness, and show as the same level', () => {

@@ -33,12 +33,9 @@ export function roomForTake (project, atMs, replacedId) {
   return room
 }
 
-/**
- * The part of a recording to keep. The recorder's timer read `cueMs` when the picture started and `timedMs` at the end.
- * A recorder starts late, so its file is shorter than that, and what is missing is missing from the start.
- */
-export function trimLeadIn ({ cueMs, timedMs, fileMs, roomMs }) {
-  const inMs = clamp(cueMs - (timedMs - fileMs), 0, fileMs)
+/** The part of a recording to keep. By the recorder's timer, its file begins at `delayMs` and the picture started at `cueMs`. */
+export function trimLeadIn ({ cueMs, delayMs, fileMs, roomMs }) {
+  const inMs = clamp(cueMs - delayMs, 0, fileMs)
   const outMs = Math.min(fileMs, inMs + roomMs)
   if (outMs - inMs < LEAST_TAKE_MS) throw new Refusal('That take was too short to keep')
   return { inMs, outMs }

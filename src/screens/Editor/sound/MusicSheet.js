@@ -1,6 +1,8 @@
+import { isSilent } from '@sotto/core/edit/levels'
 import { setMusic } from '@sotto/core/edit/operations/music'
 import { useAtomValue } from 'jotai'
 import { useState } from 'react'
+import { notify } from '../../../utils/notify'
 import { applyEdit, projectAtom } from '../state'
 import MusicBrowser from './components/MusicBrowser'
 import MusicSettings from './components/MusicSettings'
@@ -11,6 +13,7 @@ export default function MusicSheet ({ isChanging = false }) {
 
   function choose (asset) {
     if (asset.id !== music?.assetId) applyEdit((project) => setMusic(project, asset))
+    if (isSilent(asset)) notify('That sound is almost silent')
     setBrowsing(false)
   }
 

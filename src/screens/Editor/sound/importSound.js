@@ -41,7 +41,10 @@ function warningAbout (level) {
 /** Keeps a recording in the draft. Gives the take's `id`, the `operation` that adds it, and a `warning` if it can hardly be heard. */
 export async function importTake (draftId, recording, { startMs, endMs, cueMs, replacedId }) {
   const asset = await importAsset(draftId, recording)
-  const trim = trimLeadIn({ cueMs, timedMs: recording.durationMs, fileMs: asset.durationMs, roomMs: endMs - startMs })
+  // A phone's recorder doesn't say how late it started, but its file is that much shorter than its timer.
+  const { delayMs = recording.durationMs - asset.durationMs } = recording
+  const roomMs = Math.min(endMs - startMs, recording.durationMs - cueMs)
+  const trim = trimLeadIn({ cueMs, delayMs, fileMs: asset.durationMs, roomMs })
   // A take that can't be measured is still worth more than its waveform.
   const level = await measureSound(asset.file, trim).catch(() => ({}))
   const take = { id: newId(), asset: { ...asset, ...level }, atMs: startMs, replacedId, ...trim }

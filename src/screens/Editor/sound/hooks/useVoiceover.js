@@ -39,7 +39,7 @@ function phaseOf (status, plan, isSaving) {
 export function useVoiceover (onKept) {
   const [plan, setPlan] = useAtom(takePlanAtom)
   const [isSaving, setSaving] = useAtom(isSavingTakeAtom)
-  const recorder = useRecorder({ isRaw: true, onInterrupted: (recording) => keep(recording, plan) })
+  const recorder = useRecorder({ isExact: true, onInterrupted: (recording) => keep(recording, plan) })
 
   async function keep (stopping, take) {
     clock.pause()

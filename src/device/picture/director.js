@@ -43,7 +43,8 @@ export function createDirector ({ stage, clock, uriOf, onStatus }) {
   function cueOf ({ ms, slot, box, crop }) {
     const now = frameStartMs(take.frameNumber)
     const isRunning = take.isPlaying && now > slot.startMs - HEAD_START_MS && now < slot.endMs - 1.5 * FRAME_MS
-    return { ms, rate: isRunning ? slot.clip.speed : 0, width: box.width / crop.width * take.view.pixelWidth / take.shot.frame.width }
+    const width = box.width / crop.width * take.view.pixelWidth / take.shot.frame.width
+    return { ms, rate: isRunning ? slot.clip.speed : 0, width, isPaused: !take.isPlaying }
   }
 
   function show ({ shot, roles }) {

@@ -7,7 +7,7 @@ function gradedPaint (own, grade, opacity = 1) {
   const paint = own(Skia.Paint())
   paint.setAntiAlias(false)
   paint.setAlphaf(opacity)
-  paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(colorMatrixOf(grade))))
+  if (grade !== NEUTRAL) paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(colorMatrixOf(grade))))
   return paint
 }
 
@@ -30,7 +30,8 @@ function drawLayer (canvas, own, { shot, pictureOf }, { x, y, reveal, opacity, p
   canvas.save()
   canvas.translate(x * width, y * height)
   canvas.clipRect({ x: (1 - reveal) * width, y: 0, width: reveal * width, height }, ClipOp.Intersect, false)
-  canvas.saveLayer(gradedPaint(own, shot.grade, opacity))
+  if (opacity < 1 || shot.grade !== NEUTRAL) canvas.saveLayer(gradedPaint(own, shot.grade, opacity))
+  else canvas.save()
   canvas.drawColor(Skia.Color(shot.color))
   if (backdrop && pictureOf(backdrop)) drawPane(canvas, backdrop, pictureOf(backdrop), gradedPaint(own, NEUTRAL))
   for (const pane of panes) {
@@ -44,7 +45,6 @@ function drawLayer (canvas, own, { shot, pictureOf }, { x, y, reveal, opacity, p
 /** Draws everything of a shot that lies under its overlays, in frame pixels. */
 export function drawClips (canvas, own, shot, pictureOf) {
   const { frame: { width, height }, camera } = shot
-  canvas.drawColor(Skia.Color(shot.color))
   canvas.save()
   canvas.translate((0.5 + camera.x) * width, (0.5 + camera.y) * height)
   canvas.scale(camera.zoom, camera.zoom)

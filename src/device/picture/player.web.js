@@ -9,20 +9,20 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
   let isWorking = false
   let isReleased = false
 
-  const isSettled = () => Boolean(reached) && reached.ms === wanted.ms && reached.width === wanted.width
+  const isSettled = () => Boolean(reached) && ['ms', 'width', 'isPaused'].every((part) => reached[part] === wanted[part])
 
-  // Only as many pixels as will show go to the GPU.
-  function draw (sample, wantedWidth) {
-    const width = Math.min(sample.displayWidth, Math.ceil(wantedWidth))
-    if (sample === drawn && width === canvas.width) return
+  // Only as many pixels as will show go to the GPU. Fine scaling is slow, and shows only on a picture that stands still.
+  function draw (sample, cue) {
+    const width = Math.min(sample.displayWidth, Math.ceil(cue.width))
+    if (sample === drawn?.sample && width === canvas.width && (drawn.isFine || !cue.isPaused)) return
     const height = Math.ceil(width * sample.displayHeight / sample.displayWidth)
     const context = Object.assign(canvas, { width, height }).getContext('2d')
-    context.imageSmoothingQuality = 'medium'
+    context.imageSmoothingQuality = cue.isPaused ? 'medium' : 'low'
     sample.draw(context, 0, 0, width, height)
     const bitmap = canvas.transferToImageBitmap()
     retirePicture()
     player.picture = { image: Skia.Image.MakeImageFromNativeBuffer(bitmap), bitmap }
-    drawn = sample
+    drawn = { sample, isFine: cue.isPaused }
   }
 
   function retirePicture () {

@@ -1,55 +1,58 @@
-import { withSpareDecoder } from '../spareDecoder'
+import { withSpareDecoderNext } from '../spareDecoder'
 
 export const OWN_DECODERS = 3
 
 export const needsDecoder = ({ asset }) => asset?.type === 'video' && asset.canPreview !== false
 
+function borrowDecoder (onGranted) {
+  const loan = { isGranted: false }
+  const returned = new Promise((resolve) => { loan.giveBack = resolve })
+  withSpareDecoderNext(() => {
+    loan.isGranted = true
+    onGranted()
+    return returned
+  })
+  return loan
+}
+
 /**
- * The players, photos and drawings that are open, by key. `open(role)` promises `{ picture, release }`;
- * a player adds `cue` and `isSettled`.
+ * The players, photos and drawings that are open, by their role's key. `open(role, events)` promises
+ * `{ picture, release }`; a player adds `cue` and `isSettled`.
  */
 export function createCast (open, onChange) {
-  const members = new Map()
+  let members = new Map()
   let loan = null
 
-  function borrowDecoder () {
-    let giveBack
-    const returned = new Promise((resolve) => { giveBack = resolve })
-    const granted = new Promise((resolve) => withSpareDecoder(() => {
-      resolve()
-      return returned
-    }))
-    return { granted, giveBack }
-  }
-
-  async function admit (role) {
-    const member = {}
-    const isWanted = () => members.get(role.key) === member
+  async function start (member) {
+    const isWanted = () => members.get(member.role.key) === member
     const fail = (error) => {
       member.error = error
       if (isWanted()) onChange()
     }
-    members.set(role.key, member)
-    if (needsDecoder(role)) await loan?.granted
-    if (isWanted()) member.source = await open(role, { onChange, onError: fail }).catch(fail)
+    member.isStarted = true
+    member.source = await open(member.role, { onChange, onError: fail }).catch(fail)
     if (isWanted()) onChange()
     else member.source?.release()
   }
 
-  /** Opens what is new among `roles`, and releases everything else. */
+  function startWaiting () {
+    const all = [...members.values()]
+    let free = OWN_DECODERS + (loan?.isGranted ? 1 : 0) - all.filter(({ role, isStarted }) => isStarted && needsDecoder(role)).length
+    all.filter(({ role, isStarted }) => !isStarted && (!needsDecoder(role) || free-- > 0)).forEach(start)
+  }
+
+  /** Opens what is new among `roles`, the most urgent first, and releases everything else. */
   function keep (roles) {
-    for (const [key, { source }] of members) {
-      if (roles.some((role) => role.key === key)) continue
-      members.delete(key)
-      source?.release()
-    }
+    const before = members
+    members = new Map(roles.map((role) => [role.key, before.get(role.key) ?? { role }]))
+    before.forEach(({ source }, key) => members.has(key) || source?.release())
     if (roles.filter(needsDecoder).length > OWN_DECODERS) {
-      loan ??= borrowDecoder()
+      loan ??= borrowDecoder(startWaiting)
     } else {
       loan?.giveBack()
       loan = null
     }
-    roles.forEach((role) => members.has(role.key) || admit(role))
+    startWaiting()
   }
 
   const errorOf = ({ key }) => members.get(key)?.error

@@ -35,7 +35,7 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
     isWorking = true
     const sample = await reader.sampleAt(cue.ms)
     if (isReleased) return reader.close()
-    draw(sample, cue.width)
+    draw(sample, cue)
     reached = cue
     isWorking = false
     onChange()

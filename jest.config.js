@@ -1,6 +1,6 @@
 const UNTRANSPILED = [
   '(jest-)?react-native', '@react-native', 'expo', '@expo', '@shopify', 'standard-navigation',
-  'uuid', 'unicode-segmenter', 'mediabunny'
+  'uuid', 'unicode-segmenter', 'mediabunny', 'p-limit', 'yocto-queue'
 ]
 
 const projectFor = (platform) => ({

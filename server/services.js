@@ -3,6 +3,7 @@ import { checkKey } from './db/checkKey.js'
 import { connect } from './db/connect.js'
 import { explainDatabaseError } from './db/explainError.js'
 import { migrate } from './db/migrate.js'
+import { assertFfmpegReady } from './media/ffmpegCheck.js'
 import { createMediaStore } from './media/store.js'
 import { installBundledTracks } from './music/library.js'
 import { SetupError } from './setupError.js'
@@ -14,7 +15,7 @@ const checkMediaDir = (folder) => mkdir(folder, { recursive: true }).then(() => 
 /** What every operation and task receives. An entry point hands in `settings`, `log` and `mail`. */
 export async function openServices (handedIn) {
   const { settings, log } = handedIn
-  await checkMediaDir(settings.mediaDir)
+  await Promise.all([checkMediaDir(settings.mediaDir), assertFfmpegReady()])
   await migrate(settings.databaseUrl).catch(explainDatabaseError)
   const db = connect(settings.databaseUrl, log)
   await checkKey(db, settings.encryptionKey)

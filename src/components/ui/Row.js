@@ -11,8 +11,8 @@ export default function Row ({ title, detail, icon, leading, trailing, tone = 't
       <Body style={styles.body} {...(onPress && { onPress })} {...props}>
         {leading ?? (icon && <Icon name={icon} tone={tone} />)}
         <View style={styles.words}>
-          <Text variant={leading ? 'strong' : 'body'} tone={tone} numberOfLines={2}>{title}</Text>
-          {Boolean(detail) && <Text variant='detail' tone='muted' numberOfLines={3}>{detail}</Text>}
+          <Text variant={leading ? 'strong' : 'body'} tone={tone} numberOfLines={2} style={styles.line}>{title}</Text>
+          {Boolean(detail) && <Text variant='detail' tone='muted' numberOfLines={3} style={styles.line}>{detail}</Text>}
         </View>
         {hasChevron && <Icon name='chevron-forward' size={18} tone='muted' />}
       </Body>
@@ -24,5 +24,6 @@ export default function Row ({ title, detail, icon, leading, trailing, tone = 't
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 16 },
   body: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
-  words: { flex: 1 }
+  words: { flex: 1 },
+  line: { textAlign: 'left' }
 })

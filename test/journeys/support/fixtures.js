@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright'
 import { test as base, expect } from '@playwright/test'
 import { startTestServer } from '../../helpers/server.js'
 
@@ -6,6 +7,12 @@ export { expect }
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click()
+
+export async function expectAccessible (page) {
+  const { violations } = await new AxeBuilder({ page }).analyze()
+  const grave = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))
+  expect.soft(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), page.url()).toEqual([])
+}
 
 export async function restore (page, { phrase }) {
   await page.goto('/app/restore')

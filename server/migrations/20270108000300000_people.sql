@@ -57,6 +57,7 @@ create table room_members (
   primary key (room_id, user_id)
 );
 create index on room_members (user_id, status);
+create index on room_members (room_id, status) include (user_id);
 
 create table room_follows (
   user_id uuid not null references users,

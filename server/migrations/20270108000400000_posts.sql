@@ -31,13 +31,13 @@ create table posts (
   unique (author_id, client_id)
 );
 create index posts_by_author on posts (author_id, created_at, id) where deleted_at is null;
-create index posts_by_room on posts (room_id, created_at, id) where room_id is not null;
+create index posts_by_room on posts (room_id, created_at, id) include (deleted_at) where room_id is not null;
 create index on posts (author_id, created_at, id) where deleted_at is not null;
 create index on posts (author_id, created_at, id) where allow_remix and kind = 'vibe' and deleted_at is null;
 create index on posts (created_at, id) where channel = 'open' and allow_remix and kind = 'vibe' and deleted_at is null;
 create index on posts (author_id, channel, created_at, id) where deleted_at is null;
 create index on posts (author_id, created_at, id) where channel in ('open', 'friends') and deleted_at is null;
-create index on posts (circle_id, created_at, id) where circle_id is not null;
+create index on posts (circle_id, created_at, id) include (deleted_at) where circle_id is not null;
 create index on posts (author_id) where status = 'processing' and deleted_at is null;
 
 create table post_sources (

@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag'
 import { friendIdsOf } from '../../access/people.js'
-import { pageLimit, pageQuery } from '../../db/paging.js'
+import { canRemixPost } from '../../access/posts.js'
+import { pageQuery } from '../../db/paging.js'
 import { operation } from '../../http/operation.js'
 import { readPostPage } from '../posts/_present.js'
-import { remixableVibes } from '../posts/_streams.js'
-import { merged, newestOf, roomsOf } from './_merge.js'
+import { newestIn, remixableVibes } from '../posts/_streams.js'
+import { merged, newestAcross, roomsOf } from './_merge.js'
 
 // Circles hold only friends, so friends' streams already carry their circle posts.
 const authorsOf = (userId) => sql`select ${userId}::uuid as id union all ${friendIdsOf(userId)}`
@@ -12,9 +13,12 @@ const authorsOf = (userId) => sql`select ${userId}::uuid as id union all ${frien
 export default operation({
   route: 'GET /remixable',
   query: pageQuery,
-  run: ({ db, userId, query: { cursor } }) => readPostPage(db, userId, merged([
-    newestOf(authorsOf(userId), (id) => remixableVibes(userId, cursor, sql`post.author_id = ${id}`)),
-    newestOf(roomsOf(userId), (id) => remixableVibes(userId, cursor, sql`post.room_id = ${id}`)),
-    sql`${remixableVibes(userId, cursor, sql`post.channel = 'open'`)} ${pageLimit}`
-  ]))
+  run ({ db, userId, query: { cursor } }) {
+    const rule = canRemixPost(userId)
+    return readPostPage(db, userId, merged([
+      newestIn(remixableVibes(cursor, sql`channel = 'open'`), rule),
+      newestAcross(authorsOf(userId), (id) => remixableVibes(cursor, sql`author_id = ${id}`), rule),
+      newestAcross(roomsOf(userId), (id) => remixableVibes(cursor, sql`room_id = ${id}`), rule)
+    ]))
+  }
 })

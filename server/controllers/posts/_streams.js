@@ -1,38 +1,35 @@
 import sql from 'sql-template-tag'
-import { canListPost, canRemixPost } from '../../access/posts.js'
-import { olderThan } from '../../db/paging.js'
+import { olderThan, pageLimit } from '../../db/paging.js'
 
-/* Each stream walks one index from the cursor, newest first, and gives what the viewer may list. Add a limit. */
+/* A stream is a range of one index: the `id` and `created_at` of posts older than the cursor, whoever may see them. */
 
 const postsWhere = (cursor, condition) => sql`
-  select post.id, post.created_at from posts post
-  where ${condition} and post.deleted_at is null and ${olderThan(cursor, 'post.created_at, post.id')}
-  order by post.created_at desc, post.id desc`
+  select id, created_at from posts where ${condition} and deleted_at is null and ${olderThan(cursor, 'created_at, id')}`
 
-const listablePosts = (viewer, cursor, condition) => postsWhere(cursor, sql`${condition} and ${canListPost(viewer)}`)
+const postsLinkedBy = (cursor, table, condition) => sql`
+  select post_id as id, created_at from ${table} where ${condition} and ${olderThan(cursor, 'created_at, post_id')}`
 
-const postsLinkedBy = (viewer, cursor, table, condition) => sql`
-  select link.post_id as id, link.created_at from ${table} link
-  where ${condition} and ${olderThan(cursor, 'link.created_at, link.post_id')}
-    and (select ${canListPost(viewer)} from posts post where post.id = link.post_id)
-  order by link.created_at desc, link.post_id desc`
+export const postsByAuthor = (cursor, authorId) => postsWhere(cursor, sql`author_id = ${authorId}`)
 
-export const postsByAuthor = (viewer, cursor, authorId) => listablePosts(viewer, cursor, sql`post.author_id = ${authorId}`)
+export const postsForFriends = (cursor, authorId) => postsWhere(cursor, sql`author_id = ${authorId} and channel in ('open', 'friends')`)
 
-export const postsForFriends = (viewer, cursor, authorId) =>
-  listablePosts(viewer, cursor, sql`post.author_id = ${authorId} and post.channel in ('open', 'friends')`)
+export const postsOnChannel = (cursor, authorId, channel) => postsWhere(cursor, sql`author_id = ${authorId} and channel = ${channel}`)
 
-export const postsOnChannel = (viewer, cursor, authorId, channel) =>
-  listablePosts(viewer, cursor, sql`post.author_id = ${authorId} and post.channel = ${channel}`)
+export const postsInCircle = (cursor, circleId) => postsWhere(cursor, sql`circle_id = ${circleId}`)
 
-export const postsInCircle = (viewer, cursor, circleId) => listablePosts(viewer, cursor, sql`post.circle_id = ${circleId}`)
+export const postsInRoom = (cursor, roomId) => postsWhere(cursor, sql`room_id = ${roomId}`)
 
-export const postsInRoom = (viewer, cursor, roomId) => listablePosts(viewer, cursor, sql`post.room_id = ${roomId}`)
+export const remixableVibes = (cursor, condition) => postsWhere(cursor, sql`${condition} and allow_remix and kind = 'vibe'`)
 
-export const remixableVibes = (viewer, cursor, condition) =>
-  postsWhere(cursor, sql`${condition} and post.kind = 'vibe' and ${canRemixPost(viewer)}`)
+export const postsInTopic = (cursor, topicId) => postsLinkedBy(cursor, sql`post_topics`, sql`topic_id = ${topicId} and is_listed`)
 
-export const postsInTopic = (viewer, cursor, topicId) =>
-  postsLinkedBy(viewer, cursor, sql`post_topics`, sql`link.topic_id = ${topicId} and link.is_listed`)
+export const remixesOf = (cursor, sourceId) => postsLinkedBy(cursor, sql`post_sources`, sql`source_id = ${sourceId}`)
 
-export const remixesOf = (viewer, cursor, sourceId) => postsLinkedBy(viewer, cursor, sql`post_sources`, sql`link.source_id = ${sourceId}`)
+export const NEWEST_FIRST = sql`order by created_at desc, id desc`
+
+/** Whether the post behind the row `entry` passes an access rule. */
+export const entryPasses = (rule) => sql`(select ${rule} from posts post where post.id = entry.id)`
+
+/** A stream's newest entries that pass an access rule. */
+export const newestIn = (stream, rule, limit = pageLimit) => sql`
+  select * from (${stream}) entry where ${entryPasses(rule)} ${NEWEST_FIRST} ${limit}`

@@ -1,9 +1,9 @@
-import sql from 'sql-template-tag'
-import { pageLimit, pageQuery } from '../../db/paging.js'
+import { canListPost } from '../../access/posts.js'
+import { pageQuery } from '../../db/paging.js'
 import { idParams, operation } from '../../http/operation.js'
 import { readPostPage } from './_present.js'
 import { requireVisiblePost } from './_requireVisible.js'
-import { remixesOf } from './_streams.js'
+import { newestIn, remixesOf } from './_streams.js'
 
 export default operation({
   route: 'GET /posts/:id/remixes',
@@ -11,6 +11,6 @@ export default operation({
   query: pageQuery,
   async run ({ db, userId, params, query }) {
     await requireVisiblePost(db, userId, params.id)
-    return readPostPage(db, userId, sql`${remixesOf(userId, query.cursor, params.id)} ${pageLimit}`)
+    return readPostPage(db, userId, newestIn(remixesOf(query.cursor, params.id), canListPost(userId)))
   }
 })

@@ -1,8 +1,8 @@
-import sql from 'sql-template-tag'
-import { pageLimit, pageQuery, toPage } from '../../db/paging.js'
+import { canListPost } from '../../access/posts.js'
+import { pageQuery, toPage } from '../../db/paging.js'
 import { idParams, operation } from '../../http/operation.js'
 import { readPosts } from '../posts/_present.js'
-import { postsInRoom } from '../posts/_streams.js'
+import { newestIn, postsInRoom } from '../posts/_streams.js'
 import { listRoomMedia } from './_media.js'
 import { assertEnters } from './_present.js'
 
@@ -16,7 +16,7 @@ export default operation({
   query: pageQuery,
   async run ({ db, userId, params, query: { cursor } }) {
     await assertEnters(db, userId, params.id)
-    const listed = await db.rows(sql`${postsInRoom(userId, cursor, params.id)} ${pageLimit}`)
+    const listed = await db.rows(newestIn(postsInRoom(cursor, params.id), canListPost(userId)))
     const posts = await readPosts(db, userId, listed)
     const media = await listRoomMedia(db, userId, params.id, cursor)
     return toPage([...typed('post', posts), ...typed('media', media)].sort(newestFirst))

@@ -1,8 +1,8 @@
-import sql from 'sql-template-tag'
-import { pageLimit, pageQuery } from '../../db/paging.js'
+import { canListPost } from '../../access/posts.js'
+import { pageQuery } from '../../db/paging.js'
 import { operation } from '../../http/operation.js'
 import { readPostPage } from '../posts/_present.js'
-import { postsInTopic } from '../posts/_streams.js'
+import { newestIn, postsInTopic } from '../posts/_streams.js'
 import { topicIdOf, topicParams } from './_find.js'
 
 export default operation({
@@ -10,5 +10,5 @@ export default operation({
   params: topicParams,
   query: pageQuery,
   run: async ({ db, userId, params, query }) =>
-    readPostPage(db, userId, sql`${postsInTopic(userId, query.cursor, await topicIdOf(db, params.slug))} ${pageLimit}`)
+    readPostPage(db, userId, newestIn(postsInTopic(query.cursor, await topicIdOf(db, params.slug)), canListPost(userId)))
 })

@@ -1,11 +1,12 @@
 import { findHandleSchema } from '@sotto/core/identity'
 import sql from 'sql-template-tag'
 import { areFriends } from '../../access/people.js'
-import { pageLimit, pageQuery } from '../../db/paging.js'
+import { canListPost } from '../../access/posts.js'
+import { pageQuery } from '../../db/paging.js'
 import { operation } from '../../http/operation.js'
-import { circlesOf, merged, newestOf, roomsOf } from '../feed/_merge.js'
+import { circlesOf, merged, newestAcross, roomsOf } from '../feed/_merge.js'
 import { readPostPage } from '../posts/_present.js'
-import { postsByAuthor, postsOnChannel } from '../posts/_streams.js'
+import { newestIn, postsByAuthor, postsOnChannel } from '../posts/_streams.js'
 import { readByHandle } from './_present.js'
 
 const sharedChannels = (viewer, authorId) => sql`
@@ -21,7 +22,7 @@ export default operation({
   async run ({ db, userId, params, query: { cursor } }) {
     const { id } = await readByHandle(db, userId, params.handle)
     return readPostPage(db, userId, id === userId
-      ? sql`${postsByAuthor(userId, cursor, id)} ${pageLimit}`
-      : merged([newestOf(sharedChannels(userId, id), (channel) => postsOnChannel(userId, cursor, id, channel))]))
+      ? newestIn(postsByAuthor(cursor, id), canListPost(userId))
+      : merged([newestAcross(sharedChannels(userId, id), (channel) => postsOnChannel(cursor, id, channel), canListPost(userId))]))
   }
 })

@@ -93,6 +93,17 @@ test('pages give each post once and in order, from more streams than a page hold
   assert.deepEqual(await listIds(viewer, `/rooms/${room.id}/grid`), ordered([photo, ...inRoom]))
 })
 
+test('the Feed finds friends’ posts behind newer ones that are hidden', async () => {
+  const [viewer, ...friends] = await Promise.all(Array.from({ length: PAGE_SIZE + 5 }, () => server.member()))
+  await Promise.all(friends.map((friend) => befriend(viewer, friend)))
+  const shown = await Promise.all(friends.map((friend) => post(friend, { audience: 'friends' })))
+  const newestFirst = shown.map(({ createdAt, id }) => [createdAt, id]).sort().reverse().map(([, id]) => id)
+  for (const stillRendering of [friends.slice(0, 2), friends]) {
+    await Promise.all(stillRendering.map((friend) => ok(submit(friend))))
+    assert.deepEqual(await listIds(viewer, '/feed'), newestFirst)
+  }
+})
+
 test('a cursor that the server did not give is refused', async () => {
   const member = await server.member()
   for (const text of ['nonsense', `0000-01-01T00:00:00Z ${randomUUID()}`]) {

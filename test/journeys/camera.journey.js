@@ -88,7 +88,6 @@ test('a duet’s source plays while recording, and the two line up in the publis
 
   const { frames } = await decodePicture((await publishFromEditor(page, member)).bytes)
   const [source, answer] = [0.25, 0.75].map((x) => frames.findIndex((frame) => colorName(frame.colorAt(x)) === 'blue'))
-  console.log('DUET', source, answer)
   expect(source).toBe(30)
   expect(Math.abs(answer - source), 'frames apart, after a countdown of 90').toBeLessThan(15)
 })

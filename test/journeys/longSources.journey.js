@@ -14,7 +14,7 @@ const FOOTAGE = [
 ]
 
 const CODECS = {
-  mp4: ['-c:v', 'libx264', '-x264-params', 'keyint=45:scenecut=0:bframes=3:b-adapt=0:open-gop=1'],
+  mp4: ['-c:v', 'libx264', '-x264-params', 'keyint=45:scenecut=0:bframes=3:b-adapt=0'],
   webm: ['-c:v', 'libvpx', '-g', 45, '-c:a', 'libopus']
 }
 

@@ -81,7 +81,7 @@ test('a reload keeps what was typed, and mid-upload it resumes from the serverâ€
   expect(link.sent).toEqual(PART_OFFSETS)
 
   await page.goto('/app/drafts')
-  await expect(page.getByText(/^Posted/).first()).toBeVisible()
+  await expect(page.getByRole('button', { name: /^Typed before the reload.* Posted/ })).toBeVisible()
 })
 
 test('three failures give the reason, and Retry posts once although the draft is gone', async ({ server, openApp }) => {

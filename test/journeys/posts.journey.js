@@ -114,7 +114,6 @@ test('the Feed plays the Vibe in view, pages, refreshes, and shows what it saved
   await expect.poll(() => playing(page)).toEqual([lower.mediaKey])
 
   await expect(async () => {
-    await page.keyboard.press('End')
     await turnPage()
     await expect(page.getByText('The oldest')).toBeInViewport({ timeout: 100 })
   }).toPass({ intervals: [0] })

@@ -1,20 +1,29 @@
 import { commentSchema } from '@sotto/core/comment'
-import { useState } from 'react'
+import { atom, useAtom } from 'jotai'
 import { Platform, StyleSheet, TextInput, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createComment } from '../../api/comments'
 import { TOUCH_TARGET } from '../../consts'
 import { useChange } from '../../hooks/useChange'
+import { useMyId } from '../../hooks/useMyId'
 import { RADIUS, themedStyles, TYPE, useTheme } from '../../theme'
 import IconButton from '../ui/IconButton'
 import Text from '../ui/Text'
 
-/** Goes last in a Screen, and rides above the keyboard. The text stays until the server has it. */
+const unsent = new Map()
+
+function useUnsentText (targetId) {
+  const key = `${useMyId()}/${targetId}`
+  if (!unsent.has(key)) unsent.set(key, atom(''))
+  return useAtom(unsent.get(key))
+}
+
+/** Goes last in a Screen, and rides above the keyboard. The text stays until the server has it, also after leaving. */
 export default function CommentComposer ({ targetType, targetId, onSent }) {
   const styles = useStyles()
   const theme = useTheme()
-  const [text, setText] = useState('')
+  const [text, setText] = useUnsentText(targetId)
   const { success, error } = commentSchema.shape.text.safeParse(text)
   const { mutate, isPending } = useChange(createComment, {
     onSuccess (comment, sent) {

@@ -1,5 +1,6 @@
 import { Refusal } from '@sotto/core/limits'
 import { CameraView } from 'expo-camera'
+import { useKeepAwake } from 'expo-keep-awake'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { NativePreviewView } from 'react-native-vision-camera'
@@ -40,6 +41,7 @@ function SingleCamera ({ lens, mode, onReady, onError }) {
 export default function Viewfinder (props) {
   const { lens, mode, onReady, onError } = props
   const [held, setHeld] = useState(null)
+  useKeepAwake()
 
   useEffect(() => {
     let isWanted = true

@@ -21,7 +21,7 @@ function Trouble ({ camera: { denied, error, retry } }) {
   return (
     <View style={styles.trouble}>
       {denied
-        ? <PermissionHelp subject={denied} onRetry={retry} />
+        ? <PermissionHelp key={denied} subject={denied} onRetry={retry} />
         : <BlankState icon='videocam-off-outline' title='No picture' message={messageOf(error)} actions={actions} />}
     </View>
   )

@@ -3,9 +3,12 @@ import PagedList from '../../../components/PagedList'
 import { usePostMenu } from '../../../components/post/usePostMenu'
 import FeedPost from './FeedPost'
 
-// react-native-web snaps only to a scroll view's own children, which in a FlashList are not its rows.
-const snapping = (height) => Platform.select({
-  web: { overrideProps: { style: { scrollSnapType: 'y mandatory' } } },
+// A browser snaps only to elements that exist, and FlashList's rows come and go, so every page gets an empty marker.
+const SnapPoints = ({ count, height }) =>
+  Array.from({ length: count }, (_, index) => <View key={index} style={[styles.snapPoint, { top: index * height }]} />)
+
+const snapping = (count, height) => Platform.select({
+  web: { overrideProps: { style: { scrollSnapType: 'y mandatory' } }, ListHeaderComponent: <SnapPoints count={count} height={height} /> },
   default: { snapToInterval: height, decelerationRate: 'fast', disableIntervalMomentum: true }
 })
 
@@ -28,7 +31,7 @@ export default function PostPager ({ posts, size: { width, height }, place: { li
         onScroll={onScroll}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.pages}
-        {...snapping(height)}
+        {...snapping(posts.length, height)}
         {...props}
       />
       {menu.sheet}
@@ -37,6 +40,7 @@ export default function PostPager ({ posts, size: { width, height }, place: { li
 }
 
 const styles = StyleSheet.create({
-  page: { padding: 4, ...Platform.select({ web: { scrollSnapAlign: 'start', scrollSnapStop: 'always' } }) },
+  page: { padding: 4 },
+  snapPoint: { position: 'absolute', width: 1, height: 1, scrollSnapAlign: 'start', scrollSnapStop: 'always' },
   pages: { flexGrow: 1 }
 })

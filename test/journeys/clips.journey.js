@@ -1,11 +1,10 @@
-import AxeBuilder from '@axe-core/playwright'
 import { ok } from '../../dev/apiClient.js'
 import { colorName, decodePicture } from '../helpers/decode.js'
 import { generate, lavfi, makeClip, makePhoto, realFiles } from '../helpers/footage.js'
 import {
   addFromLibrary, addVibe, asFile, chooseFiles, clip, expectClips, keptFiles, openNewVibe, openSources, savedProject, select, tool
 } from './support/editor.js'
-import { button, expect, test } from './support/fixtures.js'
+import { button, expect, expectAccessible, test } from './support/fixtures.js'
 import { publishFromEditor, publishVibe } from './support/posting.js'
 
 async function inSheet (page, name, steps) {
@@ -42,8 +41,7 @@ test('two people’s Vibes and an undecodable clip become a credited duet, as th
   await inSheet(page, 'Volume', () => page.getByRole('switch', { name: 'Mute left' }).check())
   await tool(page, 'Later').click()
   await expectClips(page, ['old.mp4, 0.97 s, 1.5×, No preview here', `@${ben.handle}, @${ana.handle}, 1 s, muted, duet`])
-  const { violations } = await new AxeBuilder({ page }).analyze()
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([])
+  await expectAccessible(page)
 
   const { post, bytes } = await publishFromEditor(page, me)
   const { frames, colorAt } = await decodePicture(bytes)

@@ -29,7 +29,9 @@ export const expectClips = (page, labels) => expect.poll(() => clipLabels(page))
 /** `[start, end]` of a lane's item, in seconds. */
 export const secondsOf = async (item) => (await item.getAttribute('aria-label')).match(/from (\S+) s to (\S+) s$/).slice(1).map(Number)
 
-export const playheadMs = async (page) => Number(await page.getByRole('slider', { name: 'Playhead' }).getAttribute('aria-valuenow'))
+export const ruler = (page) => page.getByRole('slider', { name: 'Playhead' })
+
+export const playheadMs = async (page) => Number(await ruler(page).getAttribute('aria-valuenow'))
 
 export async function openNewVibe (page) {
   await page.goto(`/app/editor/${randomUUID()}`)

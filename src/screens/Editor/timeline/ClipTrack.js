@@ -11,7 +11,7 @@ import { openSheet, projectAtom, selectionAtom } from '../state'
 import Backdrop from './Backdrop'
 import ClipBlock from './ClipBlock'
 import CutButton from './CutButton'
-import { dragGesture, HOLD_MS } from './drag'
+import { holdAndDragGesture } from './drag'
 import { dragClip } from './dragClip'
 import { Scrolling } from './Scrolling'
 import { boxOf, STRIP_HEIGHT } from './sizes'
@@ -31,7 +31,7 @@ export default function ClipTrack () {
   const styles = useStyles()
   const { assets, clips } = useAtomValue(projectAtom)
   const [view, selection] = [useAtomValue(viewAtom), useAtomValue(selectionAtom)]
-  const [reorder] = useState(() => dragGesture(dragClip).withTestId('reorder').activateAfterLongPress(HOLD_MS))
+  const [reorder] = useState(() => holdAndDragGesture(dragClip).withTestId('reorder'))
   const slots = slotsOf(clips)
   const shown = slots.filter((slot) => isInView(view, slot))
   const selected = slots.find(({ clip }) => clip.id === selection?.id)

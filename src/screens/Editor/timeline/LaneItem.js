@@ -9,7 +9,7 @@ import { LANE_COLORS } from '../../../theme/lanes'
 import { projectAtom, select } from '../state'
 import { formatSeconds } from '../times'
 import Bar from './Bar'
-import { dragGesture, HOLD_MS, onTap } from './drag'
+import { dragGesture, holdAndDragGesture, onTap } from './drag'
 import { dragItem } from './dragItem'
 import { targetOf } from './rows'
 import { boxOf, ROW_HEIGHT } from './sizes'
@@ -48,8 +48,8 @@ export default memo(function LaneItem ({ lane, id, title, item, asset, top, star
   const { list } = lane
   const box = boxOf({ startMs, endMs }, view.scale)
   const gesture = useMemo(() => {
-    const move = () => dragGesture(() => dragItem({ list, id }))
-    return Gesture.Race(move().activateAfterLongPress(HOLD_MS), move().activeOffsetX([-3, 3]).enabled(isSelected))
+    const move = () => dragItem({ list, id })
+    return Gesture.Race(holdAndDragGesture(move), dragGesture(move).activeOffsetX([-3, 3]).enabled(isSelected))
   }, [list, id, isSelected])
   return (
     <GestureDetector gesture={gesture} touchAction='pan-y'>

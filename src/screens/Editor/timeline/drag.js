@@ -6,8 +6,7 @@ import { feelTap } from '../../../device/haptics'
 import { clock } from '../state'
 import { offsetOf } from './view'
 
-export const HOLD_MS = 300
-
+const HOLD_MS = 300
 const EDGE = { widthPx: 28, pxPerMs: 0.3 }
 
 // Callbacks chained straight onto `Gesture.Pan()` are compiled into worklets, which get copies of the variables that they share.
@@ -80,3 +79,6 @@ export function dragGesture (begin) {
       endDrag()
     })
 }
+
+/** The same, after a hold. Without the distance, a swipe that has gone exactly the touch slop would begin it too. */
+export const holdAndDragGesture = (begin) => dragGesture(begin).activateAfterLongPress(HOLD_MS).minDistance(COLUMN_WIDTH)

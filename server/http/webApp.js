@@ -1,7 +1,7 @@
 import serveFiles from '@fastify/static'
 import path from 'node:path'
 
-const BUILD_DIR = path.join(import.meta.dirname, '../../dist')
+export const BUILD_DIR = path.join(import.meta.dirname, '../../dist')
 
 // Everything under these folders has its content's hash in its name.
 const FINGERPRINTED = /^(_expo|assets)\//

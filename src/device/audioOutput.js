@@ -1,8 +1,10 @@
 import { gainAt } from '@sotto/core/edit/mix'
 import { clamp } from '@sotto/core/numbers'
 import { createAudioPlayer } from 'expo-audio'
+import { Platform } from 'react-native'
 import { createPool } from '../utils/createPool'
-import { fileUri } from './files'
+import { extractSound } from './audioFiles'
+import { fileUri, removeFile, writeFile } from './files'
 
 // A player takes a moment to start, so it is started early, and runs in silence up to its cut where there is footage.
 const START_LAG_MS = 40
@@ -72,14 +74,27 @@ function createVoice ({ startMs, inMs, speed, loops, asset }, uri) {
   return { follow, close }
 }
 
+// Android's player decodes a video's picture even with nowhere to show it, and the preview needs those decoders.
+async function copyWithoutPicture (path) {
+  await writeFile(`${path}.sound`, new Uint8Array((await extractSound(path)).bytes))
+  return `${path}.sound`
+}
+
 /**
  * The device's speaker. `follow(sounds, moment)` makes it play just those sounds, each with a `key` and its `asset`, as
  * they are at `moment.nowMs`. Phone players stop at volume 1, so every gain is divided by `moment.loudest`.
  */
 export function createAudioOutput ({ pathOf, onFailure }) {
+  const copies = new Map()
+  function playablePathOf (asset) {
+    if (Platform.OS !== 'android' || asset.type !== 'video') return pathOf(asset)
+    if (!copies.has(asset.id)) copies.set(asset.id, pathOf(asset).then(copyWithoutPicture))
+    return copies.get(asset.id)
+  }
+
   function open (sound) {
     const seat = { isOpen: true }
-    pathOf(sound.asset).then(fileUri)
+    playablePathOf(sound.asset).then(fileUri)
       .then((uri) => { if (seat.isOpen) seat.voice = createVoice(sound, uri) })
       .catch((error) => onFailure(error, sound))
     return seat
@@ -94,6 +109,9 @@ export function createAudioOutput ({ pathOf, onFailure }) {
       seats.keep(sounds, 'key')
       sounds.forEach((sound) => seats.get(sound.key).voice?.follow(sound, moment))
     },
-    close: () => seats.keep([])
+    close () {
+      seats.keep([])
+      copies.forEach((copying) => copying.then((path) => removeFile(path), () => {}))
+    }
   }
 }

@@ -12,7 +12,8 @@ export function whenPlayingEnds (endMs, onEnd) {
 }
 
 export function playFrom (ms) {
-  clock.seek(ms)
+  // A seek throws away the sound that is ready at the playhead.
+  if (clock.now() !== ms) clock.seek(ms)
   clock.play()
 }
 

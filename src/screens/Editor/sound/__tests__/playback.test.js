@@ -3,6 +3,8 @@ import { setMusic } from '@sotto/core/edit/operations/music'
 import { addTake } from '@sotto/core/edit/operations/takes'
 import { changeItem, emptyProject } from '@sotto/core/edit/project'
 import { audioDevice } from 'expo-audio'
+import { Platform } from 'react-native'
+import { removeFile, writeFile } from '../../../../device/files'
 import { store } from '../../../../state'
 import { clock, historyAtom } from '../../state'
 import { playByClock } from '../playByClock'
@@ -10,7 +12,8 @@ import { auditionAtom, takePlanAtom, wearsHeadphonesAtom } from '../state'
 
 jest.mock('expo-audio', () => require('../../../../../test/phone/standIns/expoAudio'))
 jest.mock('../../../../drafts/assets', () => ({ assetPath: async (draftId, { id }) => id }))
-jest.mock('../../../../device/files', () => ({ fileUri: async (path) => path }))
+jest.mock('../../../../device/audioFiles', () => ({ extractSound: async () => ({ bytes: new ArrayBuffer(1) }) }))
+jest.mock('../../../../device/files', () => ({ fileUri: async (path) => path, writeFile: jest.fn(), removeFile: jest.fn() }))
 jest.useFakeTimers()
 
 const assetOf = (id, durationMs, more) => ({ id, origin: 'device', type: 'video', durationMs, hasAudio: true, ...more })
@@ -24,7 +27,8 @@ const remix = addTake(
 )
 
 const alive = () => audioDevice.players.filter((player) => !player.isReleased)
-const heard = () => Object.fromEntries(alive().filter((player) => player.playing && player.volume).map((player) => [player.source.uri, player]))
+const nameOf = (player) => player.source.uri.split('.')[0]
+const heard = () => Object.fromEntries(alive().filter((player) => player.playing && player.volume).map((player) => [nameOf(player), player]))
 const playTo = (ms) => jest.advanceTimersByTimeAsync(ms - clock.now())
 
 let stop
@@ -41,6 +45,7 @@ afterEach(() => {
   clock.pause()
   stop()
   expect(alive()).toEqual([])
+  expect(removeFile.mock.calls.flat()).toEqual(writeFile.mock.calls.map(([path]) => path))
 })
 
 test('players get the mix’s gains divided by the largest, so none is over 1', async () => {
@@ -57,11 +62,12 @@ test('players get the mix’s gains divided by the largest, so none is over 1', 
 test('the next clip is running before its cut, at its speed with its pitch kept', async () => {
   await play(remix)
   await playTo(2950)
-  expect(alive().find((player) => player.source.uri === 'clip1')).toMatchObject({ playing: true, volume: 0 })
+  expect(alive().find((player) => nameOf(player) === 'clip1')).toMatchObject({ playing: true, volume: 0 })
   await playTo(3000)
   expect(Object.keys(heard()).sort()).toEqual(['clip1', 'music'])
   await playTo(5000)
   expect(heard()).toMatchObject({ clip1: { playbackRate: 1.5, shouldCorrectPitch: true }, music: { loop: true } })
+  expect(heard().clip1.source.uri).toBe(Platform.select({ ios: 'clip1', android: 'clip1.sound' }))
   expect(heard().clip1.currentTime).toBeCloseTo(5, 1)
 })
 

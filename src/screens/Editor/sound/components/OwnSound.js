@@ -6,8 +6,9 @@ import IconDisc from '../../../../components/ui/IconDisc'
 import Row from '../../../../components/ui/Row'
 import Spinner from '../../../../components/ui/Spinner'
 import { pickFromLibrary } from '../../../../device/library'
+import { store } from '../../../../state'
 import { notifyFailure } from '../../../../utils/notify'
-import { draftIdAtom } from '../../state'
+import { draftIdAtom, projectAtom } from '../../state'
 import { importSoundFile, importVideoSound } from '../importSound'
 
 async function pickAudio () {
@@ -22,13 +23,19 @@ const WAYS = [
   { title: 'Sound of a video', detail: 'Its picture stays on this device', icon: 'film-outline', pick: pickVideo, bring: importVideoSound }
 ]
 
+const currentMusic = () => `${store.get(draftIdAtom)}/${store.get(projectAtom).music?.assetId}`
+
 export default function OwnSound ({ onUse }) {
   const draftId = useAtomValue(draftIdAtom)
-  const reading = useMutation({ mutationFn: ({ bring, picked }) => bring(draftId, picked), onError: notifyFailure, gcTime: 0 })
+  const reading = useMutation({ mutationFn: ({ bring, picked }) => bring(draftId, picked), gcTime: 0 })
 
   async function choose ({ pick, bring }) {
     const [picked] = await pick()
-    if (picked) reading.mutate({ bring, picked }, { onSuccess: (asset) => onUse(asset) })
+    if (!picked) return
+    const before = currentMusic()
+    const asset = await reading.mutateAsync({ bring, picked })
+    // A long file is still used after the sheet has closed, unless the user has moved on to other music or another draft.
+    if (currentMusic() === before) onUse(asset)
   }
 
   if (reading.isPending) return <Spinner label='Reading the sound' />

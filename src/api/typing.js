@@ -8,7 +8,8 @@ const SHOW_FOR_MS = 5000
 /** Everyone who is typing now, as `{ conversationId, userId }`. */
 export const typistsAtom = atom([])
 
-const dropTypists = (matches) => store.set(typistsAtom, (typists) => typists.some(matches) ? typists.filter((one) => !matches(one)) : typists)
+const dropTypists = (matches) =>
+  store.set(typistsAtom, (typists) => typists.some(matches) ? typists.filter((one) => !matches(one)) : typists)
 
 export const endTyping = ({ conversationId, userId }) =>
   dropTypists((typist) => typist.conversationId === conversationId && typist.userId === userId)

@@ -6,11 +6,13 @@ import { downloadFile, fileUri, removeFolder } from './files'
 
 // A file name holds 255 bytes, and a character takes up to four.
 const LONGEST_NAME = 62
+const KEPT_ENDING = 12
 
 // The sender chose the name, so it must not be able to name a folder or break the file's address.
 function safeName (name) {
   const characters = [...name.replace(/[\p{Cc}\p{Cf}/\\:*?"<>|[\]^]/gu, '_').replace(/^\.*$/, 'Document')]
-  return characters.length > LONGEST_NAME ? [...characters.slice(0, LONGEST_NAME - 12), ...characters.slice(-12)].join('') : characters.join('')
+  characters.splice(LONGEST_NAME - KEPT_ENDING, characters.length - LONGEST_NAME)
+  return characters.join('')
 }
 
 /** Downloads a stored document and offers it to the system, to save or open. Only the latest download stays on the device. */

@@ -39,7 +39,8 @@ export async function seatMembers (tx, chatId, memberIds) {
 /** The admin's role goes to whoever has been there longest. The last one out takes the chat with them. */
 export async function unseatMember (tx, chatId, userId) {
   await tx.rows(sql`delete from conversation_members where conversation_id = ${chatId} and user_id = ${userId}`)
-  const heir = await tx.row(sql`select user_id from conversation_members where conversation_id = ${chatId} order by joined_at, user_id limit 1`)
+  const heir = await tx.row(sql`
+    select user_id from conversation_members where conversation_id = ${chatId} order by joined_at, user_id limit 1`)
   if (heir) {
     await tx.rows(sql`update conversations set admin_id = ${heir.userId} where id = ${chatId} and admin_id = ${userId}`)
   } else {

@@ -68,7 +68,8 @@ test('a flood is slowed for its member alone', async () => {
 
 test('a server that loses its database connection sends its clients to catch up, then delivers again', async () => {
   const { ana, ben, chat } = await pair()
-  await server.db.rows(sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen chat'`)
+  await server.db.rows(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen chat'`)
   await eventually(() => ben.socket.disconnected)
   const [anaAgain, benAgain] = await Promise.all([ana, ben].map(goOnline))
   assert.equal((await benAgain.receive(await anaAgain.say(chat, 'back'))).text, 'back')

@@ -52,7 +52,8 @@ async function storeMessage (context) {
 
 // A message sent again fails in one of several ways: its clientId is taken, its upload is spent, its sender has left.
 async function findFirstCopy ({ db, userId, body }, error) {
-  const first = await db.row(sql`select ${messageColumns} from messages message where sender_id = ${userId} and client_id = ${body.clientId}`)
+  const first = await db.row(sql`
+    select ${messageColumns} from messages message where sender_id = ${userId} and client_id = ${body.clientId}`)
   if (!first || error.status === 401) throw error
   return first
 }

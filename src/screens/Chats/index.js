@@ -22,7 +22,8 @@ const EMPTY = {
 function useBegunChats () {
   const unsent = useAtomValue(messageOutbox.entriesAtom)
   const hasBegun = (chat) => chat.type === 'group' || chat.lastMessage || unsent.some((entry) => entry.conversationId === chat.id)
-  return useInfiniteQuery({ ...chatsQuery, select: ({ pages }) => ({ pages: pages.map(({ items }) => ({ items: items.filter(hasBegun) })) }) })
+  const select = ({ pages }) => ({ pages: pages.map(({ items }) => ({ items: items.filter(hasBegun) })) })
+  return useInfiniteQuery({ ...chatsQuery, select })
 }
 
 export default function Chats () {

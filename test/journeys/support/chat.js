@@ -1,3 +1,4 @@
+import { chooseFiles } from './editor.js'
 import { button, expect, openTab } from './fixtures.js'
 
 export const messageField = (page) => page.getByRole('textbox', { name: 'Message', exact: true })
@@ -22,8 +23,7 @@ export async function write (page, text) {
 /** `choice` is a row of the Attach menu, and `files` what Playwright's file chooser takes. */
 export async function attach (page, choice, files) {
   await button(page, 'Attach').click()
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, choice).click()])
-  await chooser.setFiles(files)
+  await chooseFiles(page, button(page, choice), files)
 }
 
 /** Presses the microphone and keeps it down until its timer has reached `seconds`. */

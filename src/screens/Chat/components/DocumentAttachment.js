@@ -14,6 +14,7 @@ export default function DocumentAttachment ({ attachment, entry, tone }) {
   const styles = useAttachmentStyles()
   const theme = useTheme()
   const save = useMutation({ mutationFn: () => saveDocument(attachment), onError: notifyFailure })
+  const download = () => save.isPending || save.mutate()
   const name = attachment.name || 'Document'
   // A long name is cut short, and right-to-left marks can disguise its ending, so the type is also spelled out.
   const facts = [name.match(/\.(\w{1,8})$/)?.[1].toUpperCase(), formatSize(attachment.sizeBytes)].filter(Boolean).join(' · ')
@@ -25,7 +26,7 @@ export default function DocumentAttachment ({ attachment, entry, tone }) {
   )
   if (entry) return <View style={styles.row}><UploadControl entry={entry} />{words}</View>
   return (
-    <Touchable label={`Download ${name}, ${facts}`} aria-busy={save.isPending} onPress={() => save.isPending || save.mutate()} style={styles.row}>
+    <Touchable label={`Download ${name}, ${facts}`} aria-busy={save.isPending} onPress={download} style={styles.row}>
       <View style={styles.disc}>
         {save.isPending ? <ActivityIndicator aria-hidden color={theme.accentText} /> : <Icon name='document-text' tone='accentText' />}
       </View>

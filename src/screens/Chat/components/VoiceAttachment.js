@@ -24,7 +24,7 @@ function Bars ({ peaks, tone, played }) {
 
 export default function VoiceAttachment ({ attachment: { key, durationSec, peaks }, entry, tone }) {
   const { row, disc } = useAttachmentStyles()
-  const playback = useVoicePlayback()
+  const { isHushed, toggle, ...playback } = useVoicePlayback()
   const { isPlaying, positionSec = 0 } = playback.key === key ? playback : {}
   const [icon, verb] = isPlaying ? ['pause', 'Pause'] : ['play', 'Play']
   const label = `${verb} voice message, ${formatDuration(durationSec * 1000)}`
@@ -32,7 +32,7 @@ export default function VoiceAttachment ({ attachment: { key, durationSec, peaks
     <View style={row}>
       {entry
         ? <UploadControl entry={entry} />
-        : <IconButton icon={icon} label={label} disabled={playback.isHushed} tone='accentText' style={disc} onPress={() => playback.toggle(key)} />}
+        : <IconButton icon={icon} label={label} disabled={isHushed} tone='accentText' style={disc} onPress={() => toggle(key)} />}
       <Bars peaks={peaks} tone={tone} played={positionSec / durationSec} />
       <Text variant='tag' tone={tone} style={styles.time}>{formatDuration((positionSec || durationSec) * 1000)}</Text>
     </View>

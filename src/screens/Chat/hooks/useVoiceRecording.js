@@ -39,7 +39,8 @@ export function useVoiceRecording (conversationId) {
     const { recording, peaks } = await take()
     if (!recording) return
     if (recording.durationMs < SHORTEST_MS) return notify('Hold the microphone while you speak')
-    await sendAttachment(conversationId, recording, { type: 'voice', name: 'Voice message.m4a', durationSec: recording.durationMs / 1000, peaks })
+    const durationSec = recording.durationMs / 1000
+    await sendAttachment(conversationId, recording, { type: 'voice', name: 'Voice message.m4a', durationSec, peaks })
   }
 
   function begin () {

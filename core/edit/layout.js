@@ -6,7 +6,7 @@ const INSET = { share: 1 / 3, margin: 48, top: 144 }
 export const backgroundColorOf = ({ background }) => background?.type === 'color' ? background.value : '#000000'
 
 // Whole, even pixels: 4:2:0 video can't be placed between them.
-const even = (value) => 2 * Math.round(value / 2)
+export const even = (value) => 2 * Math.round(value / 2)
 
 const whole = ({ width, height }) => ({ x: 0, y: 0, width, height })
 

@@ -5,6 +5,8 @@ import { chainGrades } from './grade.js'
 import { effectWindow, holdsFrame, overlayWindow, slotAt, transitionWindows } from './timeline.js'
 import { TRANSITIONS } from './transitions.js'
 
+const CLOSEST_ZOOM = 3
+
 const progressIn = ({ startFrame, endFrame }, frame) => (frame - startFrame) / (endFrame - startFrame)
 
 // Outside its own slot a clip holds its edge frame, so trimmed-off footage never shows.
@@ -38,11 +40,11 @@ function effectsAt (edit, frame) {
   })
 }
 
-const chainCameras = (first, second) => ({
-  zoom: first.zoom * second.zoom,
-  x: first.x * second.zoom + second.x,
-  y: first.y * second.zoom + second.y
-})
+function chainCameras (first, second) {
+  const zoom = Math.min(first.zoom * second.zoom, CLOSEST_ZOOM)
+  const move = (axis) => clamp(first[axis] * second.zoom + second[axis], (1 - zoom) / 2, (zoom - 1) / 2)
+  return { zoom, x: move('x'), y: move('y') }
+}
 
 function chained (steps, name, chain) {
   const present = steps.map((step) => step[name]).filter(Boolean)

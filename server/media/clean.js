@@ -1,5 +1,7 @@
 import { photoFrame } from '@sotto/core/edit/format'
 import { MEDIA_LIMITS, Refusal } from '@sotto/core/limits'
+import { availableParallelism } from 'node:os'
+import pLimit from 'p-limit'
 import sql from 'sql-template-tag'
 import { found, invalid, tooLarge } from '../errors.js'
 import { requireUploads } from './attachments.js'
@@ -27,7 +29,18 @@ async function cleanPhoto (file) {
 
 const throughGateway = (clean) => (file) => withGateway((gateway) => probe(file, gateway).then(clean).catch(refuseUnreadable))
 
-const CLEANERS = { avatar: cleanAvatar, photo: cleanPhoto, video: throughGateway(cleanVideo), voice: throughGateway(cleanVoice) }
+/** Each kind has its own queue, so that an avatar never waits behind videos. */
+function queued (clean) {
+  const inTurn = pLimit(availableParallelism())
+  return (file) => inTurn(clean, file)
+}
+
+const CLEANERS = {
+  avatar: queued(cleanAvatar),
+  photo: queued(cleanPhoto),
+  video: queued(throughGateway(cleanVideo)),
+  voice: queued(throughGateway(cleanVoice))
+}
 
 function answerRefusal (error) {
   if (!(error instanceof Refusal)) throw error

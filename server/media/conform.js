@@ -35,11 +35,13 @@ function turnFilters ({ swaps, mirrorsX, mirrorsY }) {
   return [mirrorsX && 'hflip', mirrorsY && 'vflip'].filter(Boolean)
 }
 
-function cropFilter ({ x, y, width, height }, { swaps, mirrorsX, mirrorsY }) {
+// A browser's recording can change size part-way. `crop` can't follow that, so `scale` undoes it first.
+function cropFilters ({ x, y, width, height }, { storedSize = 'iw:ih', turn: { swaps, mirrorsX, mirrorsY } }) {
   const across = { start: mirrorsX ? 1 - x - width : x, length: width }
   const down = { start: mirrorsY ? 1 - y - height : y, length: height }
   const [h, v] = swaps ? [down, across] : [across, down]
-  return `crop='ceil(iw*${h.length}-0.01)':'ceil(ih*${v.length}-0.01)':round(iw*${h.start}):round(ih*${v.start}):exact=1`
+  const region = `ceil(iw*${h.length}-1e-9):ceil(ih*${v.length}-1e-9):round(iw*${h.start}):round(ih*${v.start})`
+  return [`scale=${storedSize}`, `crop=${region}:exact=1`]
 }
 
 /**
@@ -49,7 +51,7 @@ function cropFilter ({ x, y, width, height }, { swaps, mirrorsX, mirrorsY }) {
 export function conformPicture (picture, { width, height }, crop) {
   const { turn, hasAlpha } = picture
   return [
-    ...crop && crop.width * crop.height < 1 ? [cropFilter(crop, turn)] : [],
+    ...crop && crop.width * crop.height < 1 ? cropFilters(crop, picture) : [],
     ...scaleFilters(picture, turn.swaps ? `${height}:${width}` : `${width}:${height}`),
     `format=${hasAlpha ? 'yuva420p' : 'yuv420p'}`,
     AS_BT709,

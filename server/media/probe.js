@@ -79,6 +79,7 @@ async function videoOf (track, gateway) {
     ...describe(track, track.shown[0].sec),
     width,
     height,
+    storedSize: `${stream.width}:${stream.height}`,
     turn,
     color,
     hasSquarePixels: stretch === 1,

@@ -1,12 +1,8 @@
 import { frameShownAt, SAMPLE_RATE } from '@sotto/core/edit/format'
-import { writeFile } from 'node:fs/promises'
 import sharp from 'sharp'
-import { COLORS, runTool, withTempFile } from './footage.js'
+import { COLORS, runTool, withFileOf } from './footage.js'
 
-const onFile = (bytes, command, argsFor) => withTempFile('published', async (file) => {
-  await writeFile(file, bytes)
-  return runTool(command, argsFor(file))
-})
+const onFile = (bytes, command, argsFor) => withFileOf(bytes, (file) => runTool(command, argsFor(file)))
 
 const decode = (bytes, args) => onFile(bytes, 'ffmpeg', (file) => ['-nostdin', '-nostats', '-i', file, ...args, '-'])
 

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process'
 import { existsSync, readFileSync } from 'node:fs'
-import { mkdtemp, readFile, rm } from 'node:fs/promises'
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
@@ -36,6 +36,11 @@ export const generate = (extension, args) => withTempFile(`made.${extension}`, a
   await runTool('ffmpeg', ['-nostdin', '-v', 'error', ...args, file])
   return readFile(file)
 })
+
+/** Gives `work` the path of a file with these bytes. */
+export const withFileOf = (bytes, work) => withTempFile('input', (file) => writeFile(file, bytes).then(() => work(file)))
+
+export const generateFrom = (bytes, extension, argsFor) => withFileOf(bytes, (file) => generate(extension, argsFor(file)))
 
 export const lavfi = (graph) => ['-f', 'lavfi', '-i', graph]
 

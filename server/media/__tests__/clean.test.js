@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict'
-import { writeFile } from 'node:fs/promises'
 import { after, test } from 'node:test'
 import sharp from 'sharp'
 import sql from 'sql-template-tag'
 import { upload } from '../../../dev/apiClient.js'
 import { colorName, decodeImage, decodePicture, decodeSound, inspect } from '../../../test/helpers/decode.js'
-import { generate, lavfi, makeClip, makePhoto, makeTone, withMatrix, withTempFile } from '../../../test/helpers/footage.js'
+import { generate, generateFrom, lavfi, makeClip, makePhoto, makeTone, withMatrix } from '../../../test/helpers/footage.js'
 import { startTestServer } from '../../../test/helpers/server.js'
 import { cleanUpload } from '../clean.js'
 import { readTrack } from '../mp4.js'
@@ -60,10 +59,7 @@ test('a browser’s recording becomes H.264 and AAC', async () => {
 })
 
 test('footage that an edit list hides is not passed on', async () => {
-  const trimmed = withTempFile('whole.mp4', async (file) => {
-    await writeFile(file, await makeClip({ seconds: 1 }))
-    return generate('mp4', ['-ss', 0.5, '-i', file, '-c', 'copy'])
-  })
+  const trimmed = generateFrom(await makeClip(), 'mp4', (file) => ['-ss', 0.5, '-i', file, '-c', 'copy'])
   assert.equal((await readTrack((await cleaned('video', trimmed)).copy)).packets.length, 15)
 })
 

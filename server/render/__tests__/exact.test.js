@@ -1,11 +1,10 @@
 import { FRAME_MS } from '@sotto/core/edit/format'
 import { slotsOf } from '@sotto/core/edit/timeline'
 import assert from 'node:assert/strict'
-import { writeFile } from 'node:fs/promises'
 import { test } from 'node:test'
 import sharp from 'sharp'
 import { decodeImage, decodePicture, decodeSound, inspect } from '../../../test/helpers/decode.js'
-import { generate, lavfi, withTempFile } from '../../../test/helpers/footage.js'
+import { generate, generateFrom, lavfi } from '../../../test/helpers/footage.js'
 import { BEEP_HZ, beepSource, numberedSource, numberOn } from './_patterns.js'
 import { watchInChromium } from './_player.js'
 import { assertNear, clipOf, published, video } from './_studio.js'
@@ -27,8 +26,7 @@ const SOURCES = [
 async function make ({ fps, args, extension = 'mp4', lateSec = 0, hiddenSec = 0, rate }) {
   const inputs = [...lavfi(numberedSource(fps)), '-itsoffset', lateSec, ...lavfi(beepSource({ rate, lateSec }))]
   const bytes = await generate(extension, [...inputs, '-t', 3.8 + hiddenSec, ...args])
-  if (!hiddenSec) return bytes
-  return withTempFile('whole.mp4', (file) => writeFile(file, bytes).then(() => generate('mp4', ['-ss', hiddenSec, '-i', file, '-c', 'copy'])))
+  return hiddenSec ? generateFrom(bytes, 'mp4', (file) => ['-ss', hiddenSec, '-i', file, '-c', 'copy']) : bytes
 }
 
 const keys = await Promise.all(SOURCES.map((source) => video(make(source))))

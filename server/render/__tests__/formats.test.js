@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict'
-import { writeFile } from 'node:fs/promises'
 import { test } from 'node:test'
 import { decodePicture, decodeSound } from '../../../test/helpers/decode.js'
-import { generate, lavfi, makeClip, makePhoto, makeTone, withMatrix, withTempFile } from '../../../test/helpers/footage.js'
+import { generate, generateFrom, lavfi, makeClip, makePhoto, makeTone, withMatrix } from '../../../test/helpers/footage.js'
 import { QUARTER_CENTRES, QUARTERS, quartersImage, quartersSource } from './_patterns.js'
 import { assertColor, assertNear, audio, clipOf, image, published, video } from './_studio.js'
 
@@ -75,6 +74,17 @@ test('a turned clip is cropped at its focus', async () => {
   seen.forEach((color, quarter) => assertColor(color, QUARTERS[quarter]))
 })
 
+test('a recording that changes size part-way keeps its framing and its overlay', async () => {
+  const halves = await Promise.all([320, 96].map((side) => encode('format=yuv420p', ['-bf', 0], { extension: 'h264', width: side, height: side })))
+  const mediaKey = await video(generateFrom(Buffer.concat(halves), 'mp4', (file) => ['-f', 'h264', '-r', 30, '-i', file, '-c', 'copy']))
+  const overlays = [{ type: 'sticker', imageKey: await image(makePhoto({ color: 'magenta', format: 'png' })) }]
+  const { frames } = await decodePicture((await published({ clips: [clipOf(mediaKey, 200, { fit: 'cover' })], overlays })).bytes)
+  for (const frame of frames) {
+    QUARTER_CENTRES.forEach((point, quarter) => assertColor(frame.colorAt(...point), QUARTERS[quarter]))
+    assertColor(frame.colorAt(), 'magenta')
+  }
+})
+
 // 10-bit YUV from zimg for an SDR colour shown at 203 nits, then for the brightest highlight, at 1,000 nits.
 const HDR_PATCHES = [
   { transfer: 'arib-std-b67', yuv: [463, 460, 569], sdr: [170, 120, 100] },
@@ -98,10 +108,7 @@ test('HLG and PQ become SDR with natural colour, and highlights stay brighter th
 
 const TONE = lavfi('aevalsrc=0.1*sin(2*PI*500*t):s=48000:d=0.3')
 
-const withCoverArt = () => withTempFile('cover.jpg', async (cover) => {
-  await writeFile(cover, await makePhoto())
-  return generate('mp3', [...TONE, '-i', cover, '-map', 0, '-map', 1, '-c:v', 'copy'])
-})
+const withCoverArt = async () => generateFrom(await makePhoto(), 'mp3', (cover) => [...TONE, '-i', cover, '-map', 0, '-map', 1, '-c:v', 'copy'])
 
 async function behindAnUndecodableTrack () {
   const bytes = await generate('mov', [...lavfi('anullsrc=d=0.3'), ...TONE, '-map', 0, '-map', 1, '-c:a:0', 'alac', '-c:a:1', 'aac'])
@@ -128,6 +135,14 @@ test('any kind of sound plays at its place and level', async (t) => {
       assertNear(sound.toneDb(500, atMs + 50, atMs + 250), sound.toneDb(500, 100, 300), 1, 'Its level')
     })
   }
+})
+
+// FFmpeg has no AMR encoder of its own, but any 32 bytes with this first one are 20 ms of noise.
+test('an AMR recording can be a take', async () => {
+  const frames = Buffer.from(Array.from({ length: 32 * 15 }, (_, at) => at % 32 ? at * 37 : 0x3c))
+  const voiceovers = [{ mediaKey: await audio(Buffer.concat([Buffer.from('#!AMR\n'), frames])), atMs: 100 }]
+  const { rmsDb } = await decodeSound((await published({ clips: [clipOf(await video(makeClip()), 500)], voiceovers })).bytes)
+  assert.deepEqual([[0, 70], [110, 200], [300, 390], [430, 500]].map((stretch) => rmsDb(...stretch) > -50), [false, true, true, false])
 })
 
 test('the sound of a video can be the music', async () => {

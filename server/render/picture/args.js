@@ -1,24 +1,30 @@
 import { FPS, FRAME } from '@sotto/core/edit/format'
+import { even } from '@sotto/core/edit/layout'
 import { AS_BT709, AS_RGB } from '../../media/conform.js'
 import { H264 } from '../../media/encoders.js'
 import { PIPED_MP4 } from '../../media/ffmpeg.js'
 import { drawStill } from './clip.js'
 import { timedGradeFilters } from './color.js'
-import { byRuns, enabledFor, perFrame, RENUMBER, runsOf } from './frames.js'
+import { byRuns, enabledFor, perFrame, runsOf } from './frames.js'
 import { createGraph } from './graph.js'
 import { drawLayers } from './layers.js'
 import { lengthOf, scenesOf } from './plan.js'
 
-function cameraFilters (cameras) {
-  const each = (valueOf) => `'${perFrame('on', cameras.map(valueOf))}'`
-  const corner = (axis, side) => each((camera) => Math.round(FRAME[side] * (0.5 - (0.5 + camera[axis]) / camera.zoom) + 0.5))
-  const view = `z=${each((camera) => camera.zoom)}:x=${corner('x', 'width')}:y=${corner('y', 'height')}`
-  return [`zoompan=${view}:d=1:s=${FRAME.width}x${FRAME.height}:fps=${FPS}`, 'setsar=1', AS_BT709, ...RENUMBER]
+// Sizes go in steps of four pixels, which keeps the centre still on 4:2:0's grid of two.
+const enlarged = ({ zoom }, side) => 4 * Math.round(FRAME[side] * zoom / 4)
+
+function viewThrough (graph, stream, cameras) {
+  const each = (valueOf) => `'${perFrame(cameras.map(valueOf))}'`
+  const size = (side) => each((camera) => enlarged(camera, side))
+  const corner = (axis, side) => each((camera) => even((FRAME[side] - enlarged(camera, side)) / 2 + camera[axis] * FRAME[side]))
+  const [under, over] = graph.fork(stream, ['split'], 2)
+  const close = graph.pipe(over, [`scale=${size('width')}:${size('height')}:eval=frame:flags=bilinear`])
+  return graph.pipe([under, close], [`overlay=${corner('x', 'width')}:${corner('y', 'height')}`])
 }
 
 function moveCamera ({ graph }, stream, scenes) {
   const runs = runsOf(scenes.map((scene) => scene.camera), Boolean)
-  return byRuns(graph, stream, runs, (part, cameras) => cameras[0] ? graph.pipe(part, cameraFilters(cameras)) : part)
+  return byRuns(graph, stream, runs, (part, cameras) => cameras[0] ? viewThrough(graph, part, cameras) : part)
 }
 
 function addOverlays ({ graph, assets }, stream, scenes) {
@@ -29,14 +35,15 @@ function addOverlays ({ graph, assets }, stream, scenes) {
   }, stream)
 }
 
-function drawingArgs (span, edit, assets, lastFilters) {
+/** Arguments that draw a span, leaving the choice of output to the caller. */
+export function drawingArgs (span, edit, assets, lastFilters) {
   const context = { graph: createGraph(), edit, assets }
   const { graph } = context
   const scenes = scenesOf(edit, span)
   const moved = moveCamera(context, drawLayers(context, span.slot, scenes), scenes)
   const graded = graph.pipe(moved, timedGradeFilters(scenes.map((scene) => scene.grade)))
   const finished = graph.pipe(addOverlays(context, graded, scenes), lastFilters)
-  return ['-filter_complex_threads', 1, ...graph.argsFor(finished), '-frames:v', scenes.length, '-r', FPS]
+  return ['-copyts', '-filter_complex_threads', 1, ...graph.argsFor(finished), '-frames:v', scenes.length, '-r', FPS]
 }
 
 /** GOPs of about a second, all alike, so that no keyframe is spent on a few last frames. */

@@ -9,6 +9,9 @@ import { fillFilter, gradeFilters } from './color.js'
 import { HOLD, lasting } from './frames.js'
 import { playedRange } from './plan.js'
 
+// Rebuilding the graph when a source changes size would lose its frame counts and its stills.
+const DECODER = ['-threads', 1, '-noautorotate', '-reinit_filter', 0]
+
 const openStill = (graph, { url }) => graph.open(['-threads', 1, '-f', 'png_pipe', '-framerate', FPS, '-i', url], 0)
 
 /** One frame of a still that was prepared at the size it shows. */
@@ -23,7 +26,7 @@ function seekPoint ({ keyframeSecs, startSec, lengthSec }, sec) {
 /** A video at 30 fps: each frame is the one that a player would have on screen at its time. */
 function openVideo (graph, video, playing) {
   const { fromSec, endSec } = playedRange(video, playing)
-  const input = graph.open(['-threads', 1, '-noautorotate', ...seekArgs(seekPoint(video, fromSec)), ...inputArgs(video.url)], video.index)
+  const input = graph.open([...DECODER, ...seekArgs(seekPoint(video, fromSec)), ...inputArgs(video.url)], video.index)
   return graph.pipe(input, [
     'settb=AVTB',
     `trim=end=${endSec.toFixed(6)}`,

@@ -1,7 +1,7 @@
 import { FPS } from '@sotto/core/edit/format'
 import { gradeYuv, NEUTRAL } from '@sotto/core/edit/grade'
 import { PLANES } from '../../media/toneMap.js'
-import { BY_TIME, enabledFor, perFrame } from './frames.js'
+import { enabledFor, perFrame } from './frames.js'
 
 /** Once its hue is turned, a grade is a straight line on each plane. */
 function tablesOf (grade) {
@@ -27,7 +27,7 @@ export function timedGradeFilters (grades) {
   if (!cues.length) return []
   const hues = grades.map((grade) => (grade ?? NEUTRAL).hue)
   return [
-    ...hues.some(Boolean) ? [`hue=h='${perFrame(BY_TIME, hues)}':${enabledFor(hues)}`] : [],
+    ...hues.some(Boolean) ? [`hue=h='${perFrame(hues)}':${enabledFor(hues)}`] : [],
     `sendcmd=c='${cues.join(';')}'`,
     `lutyuv@timed=${enabledFor(grades)}`
   ]

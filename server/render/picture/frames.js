@@ -28,15 +28,12 @@ export function byRuns (graph, stream, runs, draw) {
   return graph.pipe(drawn, [`concat=n=${runs.length}`, ...RENUMBER])
 }
 
-/** An FFmpeg expression that gives `values[frame]`, where `frame` is an expression too. */
-export function perFrame (frame, values, first = 0) {
+/** An FFmpeg expression that gives each frame its own one of `values`. */
+export function perFrame (values, first = 0) {
   if (values.every((value) => value === values[0])) return String(Number(Number(values[0]).toFixed(5)))
   const half = Math.ceil(values.length / 2)
-  const [early, late] = [perFrame(frame, values.slice(0, half), first), perFrame(frame, values.slice(half), first + half)]
-  return `if(lt(${frame},${first + half - 0.5}),${early},${late})`
+  return `if(lt(t*${FPS},${first + half - 0.5}),${perFrame(values.slice(0, half), first)},${perFrame(values.slice(half), first + half)})`
 }
 
-export const BY_TIME = `t*${FPS}`
-
 /** The option that turns a filter on for the frames whose flag is set. */
-export const enabledFor = (flags) => `enable='${perFrame(BY_TIME, flags.map(Boolean))}'`
+export const enabledFor = (flags) => `enable='${perFrame(flags.map(Boolean))}'`

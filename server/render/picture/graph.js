@@ -13,6 +13,6 @@ export function createGraph () {
     fork,
     pipe: (streams, filters) => fork(streams, filters, 1)[0],
     open: (args, streamIndex) => `[${inputs.push(args) - 1}:${streamIndex}]`,
-    argsFor: (stream) => ['-copyts', ...inputs.flat(), '-filter_complex', chains.join(';'), '-map', stream]
+    argsFor: (stream) => [...inputs.flat(), '-filter_complex', chains.join(';'), '-map', stream]
   }
 }

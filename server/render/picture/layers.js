@@ -1,8 +1,7 @@
 import { FRAME } from '@sotto/core/edit/format'
+import { even } from '@sotto/core/edit/layout'
 import { drawClip } from './clip.js'
 import { byRuns, runsOf } from './frames.js'
-
-const even = (value) => 2 * Math.round(value / 2)
 
 /** The part of a posed layer that is in the frame, and where it lands. */
 function placeOf ({ x, y, reveal }) {

@@ -46,7 +46,7 @@ async function dragEverything ({ server, openApp }, device) {
   const member = await server.member()
   const page = await openApp(member, device)
   await openProject(page, member, busyProject())
-  const [take, music, shake] = ['Voiceover', 'Music', 'Effect: Shake'].map((name) => laneItem(page, name))
+  const [take, music, shake, zoom] = ['Voiceover', 'Music', 'Effect: Shake', 'Effect: Zoom'].map((name) => laneItem(page, name))
 
   await test.step('a trim snaps to a beat and to the playhead, shows its edge, and is one undo step', async () => {
     await seekTo(page, 2.2)
@@ -74,7 +74,8 @@ async function dragEverything ({ server, openApp }, device) {
     await expectSeconds(shake, [0.5, 1.5])
     await tool(page, 'Delete').click()
     await expect(shake).toBeHidden()
-    await expectSeconds(laneItem(page, 'Effect: Zoom'), [1, 1.5])
+    await drag(zoom, { x: -PX_PER_SECOND, afterDown: () => expect(zoom).toHaveAttribute('aria-pressed', 'true') })
+    await expectSeconds(zoom, [0, 0.5])
   })
 
   await test.step('a drag scrubs the picture, and a pinch or the wheel zooms', async () => {
@@ -117,6 +118,10 @@ test('keys edit a timeline of 60 clips, which draws only those in view and scrol
 
   await deselect(page)
   const status = timeline(page).getByRole('status')
-  await drag(clip(page, 60), { x: -115, afterDown: () => expect(status).toBeVisible(), beforeUp: () => expect(status).toHaveText(/Place [1-4]?\d of/) })
+  await drag(clip(page, 60), {
+    x: -115,
+    afterDown: () => expect(status).toBeVisible(),
+    beforeUp: () => expect(status).toHaveText(/Place [1-4]?\d of/)
+  })
   await expect.poll(async () => (await saved()).clips.at(-1).assetId).toBe(footage[0].id)
 })

@@ -22,7 +22,8 @@ function footageAt ({ clips }, ms) {
   return partsOf(clip).map((part) => ({ assetId: part.assetId, ms: part.inMs + (ms - startMs) * clip.speed }))
 }
 
-const shows = (project, ms, footage) => footageAt(project, ms).some((shown) => shown.assetId === footage.assetId && isNear(shown.ms, footage.ms))
+const shows = (project, ms, footage) =>
+  footageAt(project, ms).some((shown) => shown.assetId === footage.assetId && isNear(shown.ms, footage.ms))
 
 const startOf = (project, item) => timeOfAnchor(project.clips, itemOf(project, item).anchor)
 
@@ -69,7 +70,8 @@ test('a split changes no output time', () => forEachEdit(({ name, before, after 
     assert.ok(footageAt(before, ms).every((footage) => shows(after, ms, footage)))
   }
   for (const item of laneItemsOf(before)) assert.ok(isNear(startOf(after, item), startOf(before, item)))
-  const transitionsOf = (project) => resolve(project).transitions.map(({ afterClip, type }) => [slotsOf(project.clips)[afterClip].endMs, type])
+  const transitionsOf = (project) =>
+    resolve(project).transitions.map(({ afterClip, type }) => [slotsOf(project.clips)[afterClip].endMs, type])
   assert.deepEqual(transitionsOf(after), transitionsOf(before))
   assert.ok(isNear(resolve(after).coverMs, resolve(before).coverMs))
   assert.equal(after.music, before.music)

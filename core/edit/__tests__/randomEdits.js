@@ -98,7 +98,8 @@ function play (choices) {
 }
 
 const share = fc.noBias(fc.nat(9999)).map((number) => number / 10_000)
-const choice = fc.record({ name: fc.noBias(fc.constantFrom(...Object.keys(EDITS), 'add', 'split', 'trim')), target: share, option: share, amount: share })
+const editName = fc.noBias(fc.constantFrom(...Object.keys(EDITS), 'add', 'split', 'trim'))
+const choice = fc.record({ name: editName, target: share, option: share, amount: share })
 
 /** Gives `check` the steps, each `{ name, before, after }`, of many editing sessions. They are the same on every run. */
 export function forRandomSessions (check) {

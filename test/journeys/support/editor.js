@@ -118,7 +118,9 @@ export async function drag (target, { x = 0, y = 0, afterDown, beforeUp }) {
   const [pointer, from] = [await pointerOf(target.page()), await centreOf(target)]
   await pointer.down(from)
   await afterDown?.()
-  for (let step = 1; step <= DRAG_STEPS; step++) await pointer.move({ x: from.x + x * step / DRAG_STEPS, y: from.y + y * step / DRAG_STEPS })
+  for (let step = 1; step <= DRAG_STEPS; step++) {
+    await pointer.move({ x: from.x + x * step / DRAG_STEPS, y: from.y + y * step / DRAG_STEPS })
+  }
   await beforeUp?.()
   await pointer.up()
 }

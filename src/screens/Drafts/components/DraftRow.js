@@ -53,7 +53,8 @@ export default function DraftRow ({ draft }) {
   })
 
   const menuButton = <IconButton icon='ellipsis-horizontal' tone='muted' label={`Options for ${title}`} onPress={showMenu} />
-  return <Row title={title} detail={detailOf(draft)} leading={<Cover draft={draft} />} trailing={menuButton} onPress={open} onLongPress={showMenu} />
+  const cover = <Cover draft={draft} />
+  return <Row title={title} detail={detailOf(draft)} leading={cover} trailing={menuButton} onPress={open} onLongPress={showMenu} />
 }
 
 const useStyles = themedStyles((theme) => ({

@@ -20,7 +20,13 @@ export default function FramePicture ({ areas }) {
 }
 
 const useStyles = themedStyles((theme) => ({
-  frame: { width: FRAME.width * SCALE, height: FRAME.height * SCALE, overflow: 'hidden', borderRadius: 4, backgroundColor: theme.media },
+  frame: {
+    width: FRAME.width * SCALE,
+    height: FRAME.height * SCALE,
+    overflow: 'hidden',
+    borderRadius: 4,
+    backgroundColor: theme.media
+  },
   area: { position: 'absolute', backgroundColor: theme.muted },
   partner: { backgroundColor: theme.accent }
 }))

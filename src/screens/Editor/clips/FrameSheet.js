@@ -42,9 +42,10 @@ export default function FrameSheet ({ selection }) {
     isSelected: fit === clip.fit,
     onPress: () => applyEdit(changePart(clip, clip, { fit }))
   }))
+  const spreadButton = <Button isCompact kind='plain' title='Apply to all' onPress={() => fitAll(clip.fit)} />
   const canSpread = !clip.partner && project.clips.some((other) => other.fit !== clip.fit)
   return (
-    <ToolSheet title='Frame' accessory={canSpread && <Button isCompact kind='plain' title='Apply to all' onPress={() => fitAll(clip.fit)} />}>
+    <ToolSheet title='Frame' accessory={canSpread && spreadButton}>
       <SheetBody hint={cropped.length ? 'Drag the picture to choose what shows.' : 'The whole picture shows.'}>
         {!clip.partner && <ChoiceTiles label='Framing' choices={fits} />}
         {cropped.map(({ part }) => <Position key={placeOf(clip, part) ?? 'alone'} clip={clip} part={part} />)}

@@ -37,7 +37,16 @@ export default function SpeedSheet ({ selection }) {
             <Chip key={speed} title={`${speed}×`} isSelected={speed === clip.speed} onPress={() => preview(speed) && settle()} />
           ))}
         </View>
-        <SliderRow label='Speed' value={clip.speed} valueText={`${clip.speed}×`} min={min} max={max} step={0.05} onChange={preview} onSettle={settle} />
+        <SliderRow
+          label='Speed'
+          value={clip.speed}
+          valueText={`${clip.speed}×`}
+          min={min}
+          max={max}
+          step={0.05}
+          onChange={preview}
+          onSettle={settle}
+        />
       </SheetBody>
     </ToolSheet>
   )

@@ -48,7 +48,14 @@ export default function TrimSheet ({ selection }) {
 }
 
 const useStyles = themedStyles((theme) => ({
-  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: 16, padding: 4, borderRadius: RADIUS.card, backgroundColor: theme.surface },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: 16,
+    padding: 4,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.surface
+  },
   label: { flex: 1, paddingLeft: 12 },
   time: { minWidth: 68, textAlign: 'center', fontVariant: ['tabular-nums'] }
 }))

@@ -1,4 +1,5 @@
 import { duplicateClip, moveClip } from '@sotto/core/edit/operations/clips'
+import { partsOf } from '@sotto/core/edit/sources'
 import { slotAt, slotOf } from '@sotto/core/edit/timeline'
 import { store } from '../../../state'
 import { newId } from '../../../utils/newId'
@@ -24,7 +25,9 @@ export function clipActions ({ assets, clips }, clip) {
   const selection = { list: 'clips', id: clip.id }
   const { index } = slotOf(clips, clip.id)
   const isLast = index === clips.length - 1
-  const sources = [clip, clip.partner].map((part) => assets[part?.assetId])
+  const sources = partsOf(clip).map((part) => assets[part.assetId])
+  const hasMotion = sources.some((asset) => asset.type === 'video')
+  const hasSound = sources.some((asset) => asset.hasAudio)
 
   const show = (Sheet) => () => {
     if (slotAt(clips, clock.now()).index !== index) showEdge(selection, 'startMs')
@@ -34,8 +37,8 @@ export function clipActions ({ assets, clips }, clip) {
 
   return [
     { id: 'split', label: 'Split', icon: 'cut-outline', onPress: splitAtPlayhead },
-    sources.some((asset) => asset?.type === 'video') && { id: 'speed', label: 'Speed', icon: 'speedometer-outline', onPress: show(SpeedSheet) },
-    sources.some((asset) => asset?.hasAudio) && { id: 'volume', label: 'Volume', icon: 'volume-medium-outline', onPress: show(VolumeSheet) },
+    hasMotion && { id: 'speed', label: 'Speed', icon: 'speedometer-outline', onPress: show(SpeedSheet) },
+    hasSound && { id: 'volume', label: 'Volume', icon: 'volume-medium-outline', onPress: show(VolumeSheet) },
     { id: 'duet', label: 'Duet', icon: 'people-outline', onPress: show(DuetSheet) },
     { id: 'frame', label: 'Frame', icon: 'crop-outline', onPress: show(FrameSheet) },
     { id: 'trim', label: 'Trim', icon: 'code-outline', onPress: show(TrimSheet) },

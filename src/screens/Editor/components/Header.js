@@ -29,7 +29,13 @@ export default function Header ({ draftId, canGoOn }) {
       </Text>
       <IconButton icon='arrow-undo-outline' size={22} label='Undo' disabled={!useAtomValue(canUndoAtom)} onPress={undo} />
       <IconButton icon='arrow-redo-outline' size={22} label='Redo' disabled={!useAtomValue(canRedoAtom)} onPress={redo} />
-      <Button isCompact title='Next' disabled={!canGoOn || isUnsettled} onPress={() => leaveFor(`/compose/${draftId}`)} style={styles.next} />
+      <Button
+        isCompact
+        title='Next'
+        disabled={!canGoOn || isUnsettled}
+        onPress={() => leaveFor(`/compose/${draftId}`)}
+        style={styles.next}
+      />
       {importsLeft > 0 && <LoadingLine />}
     </View>
   )

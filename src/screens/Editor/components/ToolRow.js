@@ -34,7 +34,13 @@ export default function ToolRow () {
 }
 
 const useStyles = themedStyles((theme) => ({
-  row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.border, backgroundColor: theme.raised },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.border,
+    backgroundColor: theme.raised
+  },
   back: { marginLeft: 4, borderRadius: RADIUS.control, backgroundColor: theme.border },
   tools: { flexGrow: 1 },
   delete: { minWidth: DELETE_WIDTH, borderLeftWidth: StyleSheet.hairlineWidth, borderColor: theme.border }

@@ -24,8 +24,20 @@ function Zoom () {
   const look = { size: 22, tone: 'muted' }
   return (
     <>
-      <IconButton {...look} icon='remove-circle-outline' label='Zoom out' disabled={scale <= SCALE.min} onPress={() => zoomBy(1 / ZOOM_STEP)} />
-      <IconButton {...look} icon='add-circle-outline' label='Zoom in' disabled={scale >= SCALE.max} onPress={() => zoomBy(ZOOM_STEP)} />
+      <IconButton
+        {...look}
+        icon='remove-circle-outline'
+        label='Zoom out'
+        disabled={scale <= SCALE.min}
+        onPress={() => zoomBy(1 / ZOOM_STEP)}
+      />
+      <IconButton
+        {...look}
+        icon='add-circle-outline'
+        label='Zoom in'
+        disabled={scale >= SCALE.max}
+        onPress={() => zoomBy(ZOOM_STEP)}
+      />
     </>
   )
 }

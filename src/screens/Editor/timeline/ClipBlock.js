@@ -42,7 +42,11 @@ export default memo(function ClipBlock ({ clip, index, startMs, endMs, assets, v
   const sources = partsOf(clip).map((part) => assets[part.assetId])
   const [length, traits, credits] = [{ text: formatSeconds(endMs - startMs) }, traitsOf(clip, sources), creditsOf(sources)]
   const facts = [...sources.map((asset) => asset.name), ...[length, ...traits].map((tag) => tag.spoken ?? tag.text)]
-  const stretch = { msPerPx: clip.speed / view.scale, fromPx: Math.max(0, view.fromPx - box.left), toPx: Math.min(box.width, view.toPx - box.left) }
+  const stretch = {
+    msPerPx: clip.speed / view.scale,
+    fromPx: Math.max(0, view.fromPx - box.left),
+    toPx: Math.min(box.width, view.toPx - box.left)
+  }
   return (
     <Pressable
       role='button'
@@ -67,7 +71,15 @@ export default memo(function ClipBlock ({ clip, index, startMs, endMs, assets, v
 
 const useStyles = themedStyles((theme) => ({
   clip: { position: 'absolute', top: 0, bottom: 0 },
-  film: { flex: 1, minWidth: 1, marginHorizontal: 1, ...CLIPPED, borderRadius: CORNER, backgroundColor: theme.border, pointerEvents: 'none' },
+  film: {
+    flex: 1,
+    minWidth: 1,
+    marginHorizontal: 1,
+    ...CLIPPED,
+    borderRadius: CORNER,
+    backgroundColor: theme.border,
+    pointerEvents: 'none'
+  },
   labels: { position: 'absolute', inset: 3, justifyContent: 'space-between' },
   tags: { flexDirection: 'row', gap: 2 },
   tag: {

@@ -37,7 +37,12 @@ function Wave ({ lane, inMs, peaks, box, view }) {
   const [fromMs, toMs] = [left, left + width].map((px) => inMs + px / view.scale)
   return width > 0 && (
     <View style={[styles.wave, { left }]}>
-      <Waveform {...{ peaks, fromMs, toMs, width }} loops={lane.list === 'music'} height={WAVE.height} color={LANE_COLORS[lane.color].ink} />
+      <Waveform
+        {...{ peaks, fromMs, toMs, width }}
+        loops={lane.list === 'music'}
+        height={WAVE.height}
+        color={LANE_COLORS[lane.color].ink}
+      />
     </View>
   )
 }

@@ -14,7 +14,12 @@ const NARROWEST_PX = 144
 
 const lanesOf = ({ filter, background, music, takes }) => [
   filter && { toolId: 'filters', color: 'look', icon: 'color-filter', title: `Filter: ${FILTERS[filter].label}` },
-  background && { toolId: 'background', color: 'look', icon: 'color-fill', title: `Background ${background.type === 'image' ? 'photo' : 'colour'}` },
+  background && {
+    toolId: 'background',
+    color: 'look',
+    icon: 'color-fill',
+    title: `Background ${background.type === 'image' ? 'photo' : 'colour'}`
+  },
   !music && { toolId: 'music', color: 'vacant', icon: 'musical-notes', title: 'Add music' },
   !takes.length && { toolId: 'voiceover', color: 'vacant', icon: 'mic', title: 'Add a voiceover' }
 ].filter(Boolean)
@@ -29,7 +34,9 @@ export default function ToolLanes () {
     <View style={[styles.lanes, { height: lanes.length * ROW_HEIGHT }]}>
       <Scrolling>
         {lanes.map(({ toolId, ...look }) => (
-          <Touchable key={toolId} label={look.title} onPress={open(toolId)} style={[styles.lane, box]}><Bar box={box} {...look} /></Touchable>
+          <Touchable key={toolId} label={look.title} onPress={open(toolId)} style={[styles.lane, box]}>
+            <Bar box={box} {...look} />
+          </Touchable>
         ))}
       </Scrolling>
     </View>

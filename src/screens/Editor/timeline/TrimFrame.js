@@ -41,8 +41,23 @@ export default function TrimFrame ({ list, id, box: { left, top, width, height }
 const useStyles = themedStyles((theme) => ({
   frame: { position: 'absolute', pointerEvents: 'box-none' },
   outline: { flex: 1, marginHorizontal: TOUCH_TARGET, borderWidth: BORDER_PX, borderColor: theme.onMedia, pointerEvents: 'none' },
-  handle: { position: 'absolute', top: -3, bottom: -3, width: TOUCH_TARGET, pointerEvents: 'auto', ...Platform.select({ web: { cursor: 'ew-resize' } }) },
-  grip: { position: 'absolute', top: 3, bottom: 3, width: GRIP_PX + BORDER_PX, alignItems: 'center', justifyContent: 'center', backgroundColor: theme.onMedia },
+  handle: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: TOUCH_TARGET,
+    pointerEvents: 'auto',
+    ...Platform.select({ web: { cursor: 'ew-resize' } })
+  },
+  grip: {
+    position: 'absolute',
+    top: 3,
+    bottom: 3,
+    width: GRIP_PX + BORDER_PX,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.onMedia
+  },
   startMs: { borderTopLeftRadius: CORNER, borderBottomLeftRadius: CORNER },
   endMs: { borderTopRightRadius: CORNER, borderBottomRightRadius: CORNER },
   notch: { width: 2, height: 14, borderRadius: 1, backgroundColor: theme.background }

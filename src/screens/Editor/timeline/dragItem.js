@@ -1,14 +1,14 @@
 import { FRAME_MS } from '@sotto/core/edit/format'
 import { moveItem } from '@sotto/core/edit/operations/items'
 import { trimItem } from '@sotto/core/edit/operations/trim'
-import { itemOf } from '@sotto/core/edit/project'
 import { snapped, snapStopsOf, snapTimesOf } from '@sotto/core/edit/snap'
 import { spanOf } from '@sotto/core/edit/spans'
 import { atom } from 'jotai'
 import { feelTick } from '../../../device/haptics'
 import { store } from '../../../state'
 import { showEdge } from '../commands'
-import { clock, commitEdit, previewEdit, projectAtom, select } from '../state'
+import { clock, commitEdit, previewEdit, projectAtom, select, selectionAtom } from '../state'
+import { endDrag } from './drag'
 import { holdView, releaseView, scaleAtom } from './view'
 
 const SNAP_REACH_PX = 8
@@ -31,9 +31,10 @@ export function dragItem (selection, edge) {
   // A clip's start can't leave its cut. So that it follows the finger all the same, the view moves by what was trimmed.
   const isClipStart = selection.list === 'clips' && edge === 'startMs'
   const leadingEdge = edge ?? 'startMs'
+  // A key or a second finger can take the handle away, and its gesture would never end.
+  const stopWatching = store.sub(selectionAtom, endDrag)
 
   function move ({ fingerPx, scrolledPx }) {
-    if (!itemOf(store.get(projectAtom), selection)) return false
     const byMs = snapped((fingerPx + scrolledPx) / scale, stops, SNAP_REACH_PX / scale)
     previewEdit((project) => edge ? trimItem(project, selection, edge, byMs) : moveItem(project, selection, byMs))
     const project = store.get(projectAtom)
@@ -47,6 +48,7 @@ export function dragItem (selection, edge) {
   }
 
   function end () {
+    stopWatching()
     commitEdit()
     store.set(guideAtom, null)
     releaseView()

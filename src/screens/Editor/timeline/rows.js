@@ -23,7 +23,14 @@ const ITEM_LANES = [
     titleOf: (take, { takes }) => `Take ${takes.indexOf(take) + 1}`
   },
   { name: 'Text', list: 'overlays', color: 'text', icon: 'text', itemsOf: overlaysOf('text'), titleOf: (text) => text.content },
-  { name: 'Sticker', list: 'overlays', color: 'sticker', icon: 'happy', itemsOf: overlaysOf('sticker'), titleOf: (sticker) => sticker.content },
+  {
+    name: 'Sticker',
+    list: 'overlays',
+    color: 'sticker',
+    icon: 'happy',
+    itemsOf: overlaysOf('sticker'),
+    titleOf: (sticker) => sticker.content
+  },
   {
     name: 'Effect',
     list: 'effects',

@@ -11,11 +11,11 @@ export const handleSchema = z.string(handle.message).trim().toLowerCase()
   .regex(new RegExp(`^[a-z0-9_]{${handle.min},${handle.max}}$`), handle.message)
 
 /** A handle as someone types it to find its owner: any case, with or without the @. */
-export const typedHandleSchema = z.string(handle.message)
+const typedHandleSchema = z.string(handle.message)
   .transform((text) => text.trim().replace(/^@/, ''))
   .pipe(handleSchema)
 
-export const displayNameSchema = boundedText(TEXT_LIMITS.displayName)
+const displayNameSchema = boundedText(TEXT_LIMITS.displayName)
 
 export const accountSchema = z.object({ handle: handleSchema, displayName: displayNameSchema })
 

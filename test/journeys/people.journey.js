@@ -1,8 +1,9 @@
 import { ok, publishPost } from '../../dev/apiClient.js'
 import { makePhoto } from '../helpers/footage.js'
-import { listAll, postPhoto, statusOf } from '../helpers/social.js'
+import { befriend, listAll, makeRoom, postPhoto, statusOf } from '../helpers/social.js'
 import { button, expect, openTab, restore, test } from './support/fixtures.js'
 import { enterCheckWords, readPhrase } from './support/onboarding.js'
+import { draftOf, publishFromComposer } from './support/posting.js'
 import { choice, heading, pickPhoto, press } from './support/social.js'
 
 test('a member edits their profile, makes a friend and a circle, then blocks and unblocks', async ({ server, openApp }) => {
@@ -33,13 +34,35 @@ test('a member edits their profile, makes a friend and a circle, then blocks and
   await expect(button(page, 'Options for Closest')).toBeVisible()
   expect(await listAll(ana, '/circles')).toMatchObject([{ name: 'Closest', memberIds: [ben.id] }])
 
-  await press(page, 'Back', 'Friends', `Ben, @${ben.handle}`, 'Profile options', 'Block', 'Block')
+  await press(page, 'Back', 'Friends', `Ben, @${ben.handle}`, 'Message')
+  await expect(page).toHaveURL(/\/chat\//)
+  await press(page, 'Back', 'Profile options', 'Block', 'Block')
   await expect(heading(page, 'No friends yet')).toBeVisible()
   expect(await statusOf(ben.get(`/users/${ana.handle}`))).toBe(404)
   await page.goto('/app/settings')
   await choice(page, 'Who can message me', 'Everyone').click()
   await press(page, 'Blocked users', `Unblock @${ben.handle}`)
   await expect.poll(async () => (await ben.get(`/users/${ana.handle}`)).data.canMessage).toBe(true)
+})
+
+test('the composer offers only rooms that take posts, and makes a new circle on the spot', async ({ server, openApp }) => {
+  const [ana, ben, cleo] = await Promise.all(['Ana', 'Ben', 'Cleo'].map((name) => server.member(name)))
+  await Promise.all([befriend(ana, ben), befriend(ana, cleo)])
+  await makeRoom(ben, { name: 'Open mic', members: [ana] })
+  await makeRoom(ben, { name: 'Notices', canPostMedia: 'admins', members: [ana] })
+  const page = await openApp(ana)
+  await page.goto(`/app/compose/${await draftOf(page, [{ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await makePhoto() }])}`)
+  await choice(page, 'Who can see this', 'Room').click()
+  await expect(choice(page, 'Room')).toHaveText([/^Open mic/])
+
+  await choice(page, 'Who can see this', 'Circle').click()
+  await press(page, 'New circle')
+  await page.getByLabel('Circle name').fill('Closest')
+  await page.getByRole('checkbox', { name: 'Ben' }).click()
+  await press(page, 'Close', 'Keep editing', 'Save circle')
+  await expect(choice(page, 'Circle', 'Closest')).toBeChecked()
+  const { post } = await publishFromComposer(page, ana)
+  expect(await Promise.all([ben, cleo].map((friend) => statusOf(friend.get(`/posts/${post.id}`))))).toEqual([200, 404])
 })
 
 test('the phrase shows only after the device lock, and Sign out clears the device', async ({ server, browser }) => {

@@ -41,6 +41,10 @@ test('acceptance check 6: a private room by invite and by request', async ({ ser
 
   await openTab(owner, 'Members')
   await press(owner, `Options for @${ben.handle}`, 'Remove from room', 'Remove member')
+  await press(owner, `Options for @${cleo.handle}`, 'Make admin')
+  await expect(owner.getByText('Admin', { exact: true })).toBeVisible()
+  await press(owner, 'Back', `Options for the Photo by @${ana.handle}`, 'Delete', 'Delete media')
+  await expect(heading(owner, 'No media yet')).toBeVisible()
   await expect(guest.getByText('You need an invite to join')).toBeVisible()
 })
 
@@ -50,7 +54,7 @@ test('acceptance check 7: with comments off, the composer goes and the server re
   const member = await openApp(ben)
   await press(member, 'Rooms', 'Find public rooms')
   await member.getByLabel('Search public rooms').fill('0% VIN')
-  await press(member, /^100% vinyl/, 'Join room')
+  await press(member, /^100% vinyl/, 'Follow room', 'Following', 'Join room')
   await openTab(member, 'Comments')
   await member.getByLabel('Add a comment').fill('First!')
   await press(member, 'Send comment')
@@ -67,7 +71,11 @@ test('acceptance check 7: with comments off, the composer goes and the server re
   await expect(member.getByLabel('Add a comment')).toHaveCount(0)
   expect(await statusOf(ben.post('/comments', { targetType: 'room', targetId: room.id, text: 'Hello?' }))).toBe(403)
 
-  await press(owner, 'Delete room', 'Delete for good')
+  await choice(owner, 'Who can enter', 'Private').click()
+  await press(member, 'Room options', 'Leave', 'Leave room')
+  await expect(button(member, 'Request to join')).toBeVisible()
+  await choice(owner, 'Who can enter', 'Public').click()
+  await press(owner, 'Make public', 'Delete room', 'Delete for good')
   await expect(heading(owner, 'No rooms yet')).toBeVisible()
 })
 

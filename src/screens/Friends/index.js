@@ -28,7 +28,7 @@ const LISTS = {
   friends: {
     options: friendsQuery(),
     renderItem: ({ item }) => <PersonRow user={item} />,
-    empty: { icon: 'people-outline', title: 'No friends yet', message: 'Ask for someone’s handle and find them above. Sotto never reads your contacts.' }
+    empty: { icon: 'people-outline', title: 'No friends yet', message: 'Find someone by their handle. Sotto never reads your contacts.' }
   },
   received: {
     options: friendRequestsQuery('received'),

@@ -43,14 +43,15 @@ function About ({ room: { id, name, description } }) {
 function SettingsForm ({ room }) {
   const { mutate, isPending, variables } = useChange((change) => updateRoom(room.id, change), { scope: { id: room.id } })
   const remove = useConfirmedChange(DELETE, () => deleteRoom(room.id), { onSuccess: () => router.dismissTo('/rooms') })
+  const shown = { ...room, ...(isPending && variables) }
   async function changeRule (change) {
-    const opensUp = change.visibility === 'public' && room.visibility === 'private'
+    const opensUp = change.visibility === 'public' && shown.visibility === 'private'
     if (!opensUp || await askToConfirm(GO_PUBLIC)) mutate(change)
   }
   return (
     <FormScroll>
       <About room={room} />
-      <RoomRules room={{ ...room, ...(isPending && variables) }} onChange={changeRule} />
+      <RoomRules room={shown} onChange={changeRule} />
       <Section>
         <Row hasChevron icon='people-outline' title='Manage members' onPress={() => router.push(`/room/${room.id}/members`)} />
         <Row icon='trash-outline' title='Delete room' tone='danger' onPress={remove} />

@@ -43,7 +43,7 @@ export default function Rooms () {
   const isLoading = useIsFetching({ queryKey: ['rooms'] }) > 0
   const tabs = { mine: { title: 'Mine' }, invites: { title: 'Invites', count: inviteCount }, discover: { title: 'Discover' } }
   const noRooms = {
-    icon: 'people-outline',
+    icon: 'people-circle-outline',
     title: 'No rooms yet',
     message: 'A room is a shared place for photos, videos and talk.',
     actions: [{ title: 'Create a room', onPress: createRoom }, { title: 'Find public rooms', onPress: () => setTab('discover') }]

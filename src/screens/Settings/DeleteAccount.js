@@ -29,7 +29,7 @@ export default function DeleteAccount () {
       <FormScroll>
         <Section title='What happens'>
           <Row icon='eye-off-outline' title='Everything is hidden at once' detail='Your profile, posts, comments and files are then erased.' />
-          <Row icon='people-outline' title='Your rooms close' detail='Their media and comments go with them.' />
+          <Row icon='people-circle-outline' title='Your rooms close' detail='Their media and comments go with them.' />
           <Row icon='chatbubbles-outline' title='Your chat messages stay' detail='They show “Deleted user”, without attachments.' />
         </Section>
         <Section>

@@ -1,3 +1,4 @@
+import { chooseFiles } from './editor.js'
 import { button } from './fixtures.js'
 
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true })
@@ -8,7 +9,4 @@ export async function press (page, ...names) {
   for (const name of names) await button(page, name).click()
 }
 
-export async function pickPhoto (page, name, buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)])
-  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })
-}
+export const pickPhoto = (page, name, buffer) => chooseFiles(page, button(page, name), { name: 'photo.jpg', mimeType: 'image/jpeg', buffer })

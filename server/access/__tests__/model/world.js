@@ -37,7 +37,7 @@ const AUDIENCES = {
 
 export const isInAudience = (viewer, post) => viewer === post.author || (!isBlocked(viewer, post.author) && AUDIENCES[post.audience](viewer, post))
 
-export const limitsOf = ({ author, sources }) => [...sources.filter((source) => source.author !== author), ...sources.flatMap(limitsOf)]
+const limitsOf = ({ author, sources }) => [...sources.filter((source) => source.author !== author), ...sources.flatMap(limitsOf)]
 
 export const hasPrivateLimit = (post) => limitsOf(post).some((limit) => limit.audience !== 'public')
 

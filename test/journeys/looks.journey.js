@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright'
 import { colorName } from '../helpers/decode.js'
 import { makeClip, makePhoto } from '../helpers/footage.js'
 import { numberOn } from '../helpers/numberedClip.js'
 import { asFile, chooseFiles, deselect, playheadMs, pointerOf, seekTo, tool } from './support/editor.js'
-import { button, expect, test } from './support/fixtures.js'
+import { button, expect, expectAccessible, test } from './support/fixtures.js'
 import { assetFrom, choice, numberedAsset, openProject, pictureIn, pictureSettled, previewPicture, projectOf } from './support/preview.js'
 
 const STEPS = 6
@@ -33,8 +32,7 @@ async function stroke (page, ...paths) {
 }
 
 async function closeSheet (page) {
-  const { violations } = await new AxeBuilder({ page }).include('[role=region]').analyze()
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([])
+  await expectAccessible(page)
   await button(page, 'Done').click()
 }
 

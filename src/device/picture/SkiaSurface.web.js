@@ -1,5 +1,5 @@
 import { SkiaPictureView } from '@shopify/react-native-skia'
-import { useCallback, useRef } from 'react'
+import { useCallback, useEffect, useRef } from 'react'
 import { useFittedPicture } from './useFittedPicture'
 
 export default function SkiaSurface ({ ref, size }) {
@@ -12,6 +12,15 @@ export default function SkiaSurface ({ ref, size }) {
     shown.current?.dispose()
     shown.current = picture
   }, []))
+
+  useEffect(() => {
+    const { setPicture } = view.current
+    return () => {
+      setPicture(null)
+      shown.current?.dispose()
+      shown.current = null
+    }
+  }, [])
 
   // On each layout the view labels its sRGB pixels as Display P3, which shows stronger colours than the post has.
   function keepColorsTrue () {

@@ -12,20 +12,13 @@ export default function Stage ({ ref, size }) {
   const [shot, setShot] = useState(null)
 
   useImperativeHandle(ref, () => {
-    function mount (role, source) {
-      const entry = { ...role, ...source.picture }
-      setSources((all) => [...all, entry])
-      return {
-        ...source,
-        release () {
-          setSources((all) => all.filter((other) => other !== entry))
-          source.release?.()
-        }
-      }
+    function mount (source) {
+      setSources((all) => [...all, source])
+      return () => setSources((all) => all.filter((other) => other !== source))
     }
     return {
-      openStill: (uri, role) => mount(role, { picture: { uri } }),
-      openVideo: (uri, pane, events) => mount(pane, openExoPlayer(uri, pane.asset, events)),
+      openStill: (uri, role) => ({ picture: uri, release: mount({ ...role, uri }) }),
+      openVideo: (uri, pane, events) => openExoPlayer(uri, pane.asset, { ...events, mount: (player) => mount({ ...pane, player }) }),
       show (next, pictureOf) {
         setShot(next)
         surface.current?.draw(next.frame, (canvas) => drawOverlays(canvas, next, pictureOf))

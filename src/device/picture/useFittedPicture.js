@@ -15,6 +15,11 @@ export function useFittedPicture (ref, { width, height }, onPicture) {
 
   useEffect(() => { if (latest.current) fit() }, [fit])
 
+  useEffect(() => () => {
+    latest.current?.picture.dispose()
+    latest.current = null
+  }, [])
+
   useImperativeHandle(ref, () => ({
     draw (frame, paint) {
       latest.current?.picture.dispose()

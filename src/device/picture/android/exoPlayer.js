@@ -7,19 +7,20 @@ const SEEK_PATIENCE_MS = 600
 // After a seek ExoPlayer shows the first frame that starts at or after the time, and not the one that is on screen then.
 const frameMsOf = (player) => 1000 / (player.videoTrack?.frameRate || 30)
 
-export function openExoPlayer (uri, asset, { onChange, onError }) {
+/** `mount(player)` gives the player a view, and returns what takes that away again. */
+export function openExoPlayer (uri, asset, { onChange, onError, mount }) {
   const player = Object.assign(createVideoPlayer(uri), {
     muted: true,
     audioMixingMode: 'mixWithOthers',
     bufferOptions: { preferredForwardBufferDuration: 2, minBufferForPlayback: 0.1 }
   })
-  let isLoaded = false
+  const unmount = mount(player)
   let seekTimer = null
 
   function arrive () {
     clearTimeout(seekTimer)
     seekTimer = null
-    isLoaded = true
+    source.picture = player
     onChange()
   }
 
@@ -43,14 +44,16 @@ export function openExoPlayer (uri, asset, { onChange, onError }) {
     pause: () => player.pause()
   })
 
-  return {
-    picture: { player },
-    isSettled: () => isLoaded && steering.isSettled(),
-    cue: (cue) => isLoaded && steering.cue(heldWithin(asset, cue)),
+  const source = {
+    picture: null,
+    isSettled: steering.isSettled,
+    cue: (cue) => source.picture && steering.cue(heldWithin(asset, cue)),
     release () {
       clearTimeout(seekTimer)
       listener.remove()
+      unmount()
       player.release()
     }
   }
+  return source
 }

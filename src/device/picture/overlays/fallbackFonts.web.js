@@ -12,3 +12,6 @@ export async function fallbackFontsFor (text) {
     ...letters.length ? (await import('./notoSubsets.web')).subsetsFor(letters) : []
   ]
 }
+
+/** Twemoji's joined emoji, such as keycaps, are spelled with a variation selector, and Skia's shaper uses the first one up. */
+export const spelledForFonts = (text) => text.replaceAll('\ufe0f', '\ufe0f\ufe0f')

@@ -1,6 +1,7 @@
 import { Skia, TextAlign, TextDirection } from '@shopify/react-native-skia'
 import { INK, inkOn, TEXT_FONTS } from '../../../theme/looks'
 import { disposing, paintOf, record } from '../drawing'
+import { spelledForFonts } from './fallbackFonts'
 import { fontsFor } from './fonts'
 
 const FONT_SIZE = 84
@@ -60,7 +61,7 @@ export async function drawText ({ content, style }) {
   const fonts = await fontsFor(content, style.font)
   const coloring = COLORINGS[style.plate](style.color)
   return disposing((own) => {
-    const paragraph = own(layOut(content.trim(), style, coloring, fonts))
+    const paragraph = own(layOut(spelledForFonts(content.trim()), style, coloring, fonts))
     const boxes = lineBoxes(paragraph)
     const left = Math.min(WRAP_WIDTH, ...boxes.map((box) => box.x))
     const right = Math.max(left, ...boxes.map((box) => box.x + box.width))

@@ -14,7 +14,8 @@ const SLIDERS = {
   x: { label: 'Across', max: 1, step: 0.01, describe: percent },
   y: { label: 'Down', max: 1, step: 0.01, describe: percent },
   scale: { label: 'Size', ...OVERLAY_SCALE, step: 0.05, describe: percent },
-  rotation: { label: 'Angle', min: -180, max: 180, step: 5, describe: (degrees) => `${Math.round(degrees)}°` }
+  // The slider takes a value of 0 for no value and shows its minimum, so this one counts from there.
+  rotation: { label: 'Angle', origin: -180, max: 360, step: 5, describe: (degrees) => `${Math.round(degrees)}°` }
 }
 
 /** What dragging, pinching and turning do, as sliders and buttons. It follows the selection from one overlay to another. */
@@ -26,12 +27,12 @@ export default function ArrangeSheet ({ id: firstId }) {
   return (
     <ToolSheet title='Arrange'>
       <ScrollView>
-        {overlay && Object.entries(SLIDERS).map(([field, { describe, ...slider }]) => (
+        {overlay && Object.entries(SLIDERS).map(([field, { describe, origin = 0, ...slider }]) => (
           <SliderRow
             key={field}
-            value={overlay[field]}
+            value={overlay[field] - origin}
             valueText={describe(overlay[field])}
-            onChange={(value) => previewEdit((project) => changeItem(project, 'overlays', id, { [field]: value }))}
+            onChange={(value) => previewEdit((project) => changeItem(project, 'overlays', id, { [field]: value + origin }))}
             onSettle={commitEdit}
             {...slider}
           />

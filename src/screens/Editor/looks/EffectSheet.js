@@ -3,7 +3,7 @@ import { frameStartMs } from '@sotto/core/edit/format'
 import { addToLane } from '@sotto/core/edit/operations/lanes'
 import { setEffect } from '@sotto/core/edit/operations/looks'
 import { changeItem } from '@sotto/core/edit/project'
-import { durationOf, frameCountOf } from '@sotto/core/edit/timeline'
+import { durationOf } from '@sotto/core/edit/timeline'
 import { useAtomValue } from 'jotai'
 import { StyleSheet } from 'react-native'
 import SliderRow from '../../../components/ui/SliderRow'
@@ -14,19 +14,15 @@ import ToolSheet from '../components/ToolSheet'
 import { applyEdit, clock, commitEdit, editAtom, previewEdit } from '../state'
 import LookTiles from './LookTiles'
 import { audition } from './playhead'
-import { playheadFrame, tileProject } from './tileProject'
+import { tileProject } from './tileProject'
 
 const LENGTH_MS = { step: 100, max: 5000 }
 const MARGIN_MS = 300
-const FRAMES_IN = 6
+const TILE_FRAME = 6
 
 function variantOf (project, type) {
-  const startFrame = Math.max(0, playheadFrame(project) - FRAMES_IN)
-  const plain = tileProject(project)
-  return {
-    project: type ? addToLane(plain, 'effects', { type, durationMs: DEFAULT_EFFECT_MS }, frameStartMs(startFrame)) : plain,
-    frameNumber: Math.min(startFrame + FRAMES_IN, frameCountOf(project.clips) - 1)
-  }
+  const plain = tileProject(project, clock.now())
+  return { project: type ? addToLane(plain, 'effects', { type, durationMs: DEFAULT_EFFECT_MS }, 0) : plain, frameNumber: TILE_FRAME }
 }
 
 function playEffect (id) {

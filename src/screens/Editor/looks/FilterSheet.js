@@ -2,11 +2,11 @@ import { FILTERS } from '@sotto/core/edit/filters'
 import { useAtomValue } from 'jotai'
 import SheetBody from '../components/SheetBody'
 import ToolSheet from '../components/ToolSheet'
-import { applyEdit, projectAtom } from '../state'
+import { applyEdit, clock, projectAtom } from '../state'
 import LookTiles from './LookTiles'
-import { playheadFrame, tileProject } from './tileProject'
+import { tileProject } from './tileProject'
 
-const variantOf = (project, filter) => ({ project: { ...tileProject(project), filter }, frameNumber: playheadFrame(project) })
+const variantOf = (project, filter) => ({ project: { ...tileProject(project, clock.now()), filter }, frameNumber: 0 })
 
 const choose = (filter) => applyEdit((project) => filter === project.filter ? project : { ...project, filter })
 

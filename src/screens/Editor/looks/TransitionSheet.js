@@ -1,3 +1,4 @@
+import { FPS } from '@sotto/core/edit/format'
 import { setAllTransitions } from '@sotto/core/edit/operations/looks'
 import { changeItem } from '@sotto/core/edit/project'
 import { slotsOf } from '@sotto/core/edit/timeline'
@@ -18,18 +19,17 @@ import { tileProject } from './tileProject'
 const AROUND_CUT_MS = 700
 
 // On the cut itself, a dip would be a blank tile.
-const FRAMES_PAST_CUT = 2
+const TILE_FRAME = FPS + 2
 
 function Choices ({ cuts, index, onStep }) {
-  const { clip: { id, transition }, endMs, endFrame } = cuts[index]
+  const { clip: { id, transition }, endMs } = cuts[index]
   const lastMs = slotsOf(useAtomValue(projectAtom).clips).at(-1).endMs
-  const withTransition = (project, type) => changeItem(project, 'clips', id, { transition: type })
-  const variantOf = (project, type) => ({ project: withTransition(tileProject(project), type), frameNumber: endFrame + FRAMES_PAST_CUT })
+  const variantOf = (project, type) => ({ project: setAllTransitions(tileProject(project, endMs - 1, endMs), type), frameNumber: TILE_FRAME })
   const isEverywhere = cuts.every(({ clip }) => clip.transition === transition)
   useEffect(() => clock.seek(endMs), [endMs])
 
   function choose (type) {
-    if (type !== transition) applyEdit((project) => withTransition(project, type))
+    if (type !== transition) applyEdit((project) => changeItem(project, 'clips', id, { transition: type }))
     audition({ fromMs: endMs - AROUND_CUT_MS, toMs: Math.min(endMs + AROUND_CUT_MS, lastMs), restMs: endMs })
   }
 

@@ -1,12 +1,18 @@
-import { frameShownAt } from '@sotto/core/edit/format'
-import { frameCountOf } from '@sotto/core/edit/timeline'
-import { clock } from '../state'
+import { frameShownAt, frameStartMs } from '@sotto/core/edit/format'
+import { slotAt } from '@sotto/core/edit/timeline'
 
-/** The project as a tile starts from: clips that fill it, and no effect or transition to hide the look on show. */
-export const tileProject = (project) => ({
-  ...project,
-  effects: [],
-  clips: project.clips.map((clip) => ({ ...clip, fit: 'cover', transition: null }))
-})
+const HELD_MS = 1000
 
-export const playheadFrame = ({ clips }) => Math.min(frameShownAt(clock.now()), frameCountOf(clips) - 1)
+// So slow that a second of it stays on one frame.
+const CRAWL = 1e-4
+
+function heldClip (clips, ms) {
+  const { clip, startFrame, endFrame } = slotAt(clips, ms)
+  const playedMs = frameStartMs(Math.min(frameShownAt(ms), endFrame - 1) - startFrame) * clip.speed
+  const inMs = clip.inMs + playedMs
+  const partner = clip.partner && { ...clip.partner, inMs: clip.partner.inMs + playedMs }
+  return { ...clip, inMs, outMs: inMs + HELD_MS * CRAWL, speed: CRAWL, partner, fit: 'cover', transition: null }
+}
+
+/** What a tile starts from: the frames at the given times, each filling the tile for a second, with no effect or transition. */
+export const tileProject = (project, ...times) => ({ ...project, effects: [], clips: times.map((ms) => heldClip(project.clips, ms)) })

@@ -59,7 +59,7 @@ export function stepsOf (buffer) {
       let [energy, peak] = [0, step.peak]
       for (let at = index * size, end = Math.min(at + size, samples.length); at < end; at++) {
         energy += weighted[at] * weighted[at]
-        peak = Math.max(peak, samples[at], -samples[at])
+        if (samples[at] * samples[at] > peak * peak) peak = Math.abs(samples[at])
       }
       Object.assign(step, { peak, power: step.power + energy / size * 2 / sides.size })
     })

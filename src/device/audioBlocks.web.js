@@ -12,8 +12,17 @@ const OVERLAP_FRAMES = 96
 const RUN_UP_SEC = 0.2
 // Timestamps jitter; only a jump this long is a real gap.
 const GAP_SEC = 0.03
+// HE-AAC declares half the rate that it decodes at.
+const HIGHEST_HALF_RATE = 24_000
 
 const startOf = async (track) => Math.max(0, await track.getFirstTimestamp())
+
+async function decodedRateOf (sink) {
+  const buffers = sink.buffers()
+  const { value } = await buffers.next()
+  await buffers.return()
+  return value?.buffer.sampleRate
+}
 
 /** Opens a kept file for `blocksOf`. Only its sound is ever decoded. */
 export async function openSound (path) {
@@ -23,10 +32,8 @@ export async function openSound (path) {
   if (!audio) return { close }
   if (!await audio.canDecode()) throw new Refusal('This browser can’t play one of the sounds, so the preview leaves it out')
   const sink = new AudioBufferSink(audio)
-  const buffers = sink.buffers()
-  // HE-AAC decodes at twice the rate that its track declares.
-  const rate = (await buffers.next()).value?.buffer.sampleRate
-  await buffers.return()
+  const declaredRate = await audio.getSampleRate()
+  const rate = declaredRate > HIGHEST_HALF_RATE ? declaredRate : await decodedRateOf(sink)
   return { sink, rate, close, soundStartSec: await startOf(audio), pictureStartSec: await startOf(video ?? audio) }
 }
 

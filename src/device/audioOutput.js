@@ -6,6 +6,9 @@ import { createPool } from '../utils/createPool'
 import { extractSound } from './audioFiles'
 import { fileUri, removeFile, writeFile } from './files'
 
+/** How many sounds to make ready before they start. */
+export const SOUNDS_AHEAD = 4
+
 // A player takes a moment to start, so it is started early, and runs in silence up to its cut where there is footage.
 const START_LAG_MS = 40
 const RUN_UP_MS = 400

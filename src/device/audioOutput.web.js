@@ -3,8 +3,12 @@ import { blocksOf, openSound } from './audioBlocks.web'
 
 /* Web Audio places every sound by sample. Media elements, which expo-audio uses in a browser, leave a gap at each cut. */
 
-const DECODE_AHEAD_MS = 1500
+export const SOUNDS_AHEAD = 16
+
+// Decoding shares a thread with the picture, so playing needs a reserve that outlasts a stall.
+const DECODE_AHEAD_MS = { playing: 6000, paused: 1000 }
 const MAX_DRIFT_SEC = 0.025
+const LATE_FADE_SEC = 0.005
 const VOLUME_EASING_SEC = 0.015
 // Stands in for the render's limiter, and holds sound back by its look-ahead.
 const LIMITER = { threshold: -2, knee: 0, ratio: 20, attack: 0.002, release: 0.1 }
@@ -15,9 +19,11 @@ const endOf = ({ atMs, buffer }) => atMs + buffer.duration * 1000
 function startBlock ({ atMs, buffer }, fader, zeroSec) {
   const node = new AudioBufferSourceNode(fader.context, { buffer })
   const dueSec = zeroSec + atMs / 1000
-  // A start that the audio thread has already passed would shift the block, so a late one joins a little ahead.
+  // A start that the audio thread has already passed would shift the block, so a late one fades in a little ahead.
   const startSec = Math.max(dueSec, fader.context.currentTime + fader.context.baseLatency)
-  node.connect(fader)
+  const entrance = node.connect(new GainNode(fader.context))
+  if (startSec > dueSec) entrance.gain.setValueAtTime(0, startSec).linearRampToValueAtTime(1, startSec + LATE_FADE_SEC)
+  entrance.connect(fader)
   node.start(startSec, startSec - dueSec)
   return node
 }
@@ -39,7 +45,8 @@ function createVoice (sound, opening, fader, onFailure) {
   async function decodeAhead (nowMs) {
     isDecoding = true
     stream ??= blocksOf(await opening, sound, Math.max(sound.startMs, nowMs))
-    const wantsMore = () => !isClosed && !(blocks.at(-1)?.atMs > nowMs + DECODE_AHEAD_MS)
+    const untilMs = nowMs + DECODE_AHEAD_MS[placedAt === null ? 'paused' : 'playing']
+    const wantsMore = () => !isClosed && (blocks.at(-1)?.atMs ?? 0) < untilMs
     while (wantsMore()) {
       const { value, done } = await stream.next()
       if (done) return

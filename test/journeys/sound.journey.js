@@ -1,26 +1,18 @@
 import { FRAME_MS } from '@sotto/core/edit/format'
 import { setMusic } from '@sotto/core/edit/operations/music'
 import { addTake } from '@sotto/core/edit/operations/takes'
-import { rm, writeFile } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
 import { publishPost, upload } from '../../dev/apiClient.js'
-import { launchOptions } from '../helpers/chromium.js'
 import { decodeSound } from '../helpers/decode.js'
 import { makeClip, makeTone } from '../helpers/footage.js'
 import { addFromLibrary, asFile, laneItem, moveItem, openNewVibe, openSources, secondsOf, seekTo, tool } from './support/editor.js'
-import { button, expect, test } from './support/fixtures.js'
+import { button, expect, expectAccessible, test } from './support/fixtures.js'
+import { speakIntoMicrophone, VOICE_HZ } from './support/microphone.js'
 import { publishFromEditor } from './support/posting.js'
 import { assetFrom, openProject, projectOf } from './support/preview.js'
 import { pickOwnSound, recordTake } from './support/sound.js'
 import { listenThrough, tapSpeaker } from './support/speaker.js'
 
-const VOICE_HZ = 3000
-const microphoneWav = path.join(tmpdir(), `sotto-voice-${process.pid}.wav`)
-
-test.use({ launchOptions: launchOptions({ microphoneWav }) })
-test.beforeAll(async () => writeFile(microphoneWav, await makeTone({ hz: VOICE_HZ, seconds: 30, db: -30 })))
-test.afterAll(() => rm(microphoneWav))
+speakIntoMicrophone(test)
 
 const footage = async (options) => assetFrom(await makeClip(options), { width: 180, height: 320, durationMs: options.seconds * 1000 })
 const tone = async (options) => assetFrom(await makeTone(options), { type: 'audio', durationMs: 1000 })
@@ -98,6 +90,7 @@ test('music is auditioned, placed, cut to and mixed, and never meets a second so
   const waveform = page.getByLabel('Music waveform')
   await waveform.dragTo(waveform, { sourcePosition: { x: 200, y: 20 }, targetPosition: { x: 50, y: 20 }, steps: 6 })
   await expect.poll(async () => (await saved()).music.inMs).toBeGreaterThan(3000)
+  await expectAccessible(page)
   await button(page, 'Cut to the beat').click()
   await expect.poll(saved).toMatchObject({ clips: [{ outMs: 1000 }, {}] })
   await button(page, 'Undo').click()

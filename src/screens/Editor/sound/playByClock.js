@@ -1,4 +1,4 @@
-import { createAudioOutput } from '../../../device/audioOutput'
+import { createAudioOutput, SOUNDS_AHEAD } from '../../../device/audioOutput'
 import { assetPath } from '../../../drafts/assets'
 import { store } from '../../../state'
 import { notifyFailure } from '../../../utils/notify'
@@ -8,12 +8,12 @@ import { heardSoundsAtom } from './state'
 const STEP_MS = { playing: 25, paused: 150 }
 
 // Only the next few sounds are made ready, so memory does not grow with the edit.
-const AHEAD = { ms: 2000, sounds: 4 }
+const AHEAD_MS = 4000
 
 function soundsNear (sounds, nowMs) {
   const current = sounds.filter(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs)
-  const coming = sounds.filter(({ startMs }) => startMs > nowMs && startMs < nowMs + AHEAD.ms)
-  return [...current, ...coming.slice(0, AHEAD.sounds)]
+  const coming = sounds.filter(({ startMs }) => startMs > nowMs && startMs < nowMs + AHEAD_MS)
+  return [...current, ...coming.slice(0, SOUNDS_AHEAD)]
 }
 
 /** Plays the edit's sound by the clock until the function that it gives is called. */

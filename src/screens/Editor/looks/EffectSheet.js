@@ -1,5 +1,4 @@
 import { DEFAULT_EFFECT_MS, EFFECTS } from '@sotto/core/edit/effects'
-import { frameStartMs } from '@sotto/core/edit/format'
 import { addToLane } from '@sotto/core/edit/operations/lanes'
 import { setEffect } from '@sotto/core/edit/operations/looks'
 import { changeItem } from '@sotto/core/edit/project'

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router'
 import { useLiveChats } from '../../src/hooks/useLiveChats'
+import '../../src/outbox/posts'
 
 export default function MemberLayout () {
   useLiveChats()

@@ -1,6 +1,6 @@
 const UNTRANSPILED = [
   '(jest-)?react-native', '@react-native', 'expo', '@expo', '@shopify', 'standard-navigation',
-  'uuid', 'unicode-segmenter', 'mediabunny', 'p-limit', 'yocto-queue', 'image-meta'
+  'uuid', 'unicode-segmenter', 'mediabunny', 'p-limit', 'yocto-queue', 'image-meta', '@iconify-icons'
 ]
 
 // Jest loads modules as CommonJS, and can't follow import() by itself.

@@ -25,7 +25,8 @@ const startApp = (apiPort) => spawn(
   [fileURLToPath(import.meta.resolve('expo/bin/cli')), 'start', import.meta.dirname, '--port', appPort, ...lan ? ['--dev-client'] : ['--localhost']],
   {
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: apiPort }
+    // A lazy bundle outside this Expo root would have no address.
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_METRO_LAZY: '1', EXPO_PUBLIC_API_PORT: apiPort }
   }
 )
 

@@ -7,7 +7,6 @@ import { mediaSource } from '../api/media'
 import { mayPlayVideoAtom } from '../device/audioSession'
 import { startPlaying } from '../device/playback'
 import { useIsForeground } from '../hooks/useIsForeground'
-import MediaImage from './MediaImage'
 import Button from './ui/Button'
 
 // On Android only a texture view takes rounded corners and lets a poster show until the first frame.
@@ -35,15 +34,14 @@ function Playback ({ mediaKey, isPaused = false, isMuted = false, hasControls = 
 }
 
 /**
- * A stored video that fills its parent. It holds a player only while `isActive`, and shows `posterKey` until then.
+ * A stored video that fills its parent. It holds a player only while `isActive`.
  * Without the system's controls it loops, and `renderOverlay(player)` may draw others.
  */
-export default function VideoPlayer ({ isActive, posterKey, contentFit = 'contain', ...props }) {
+export default function VideoPlayer ({ isActive, contentFit = 'contain', ...props }) {
   const mayPlay = useAtomValue(mayPlayVideoAtom)
   const [attempt, setAttempt] = useState(0)
   return (
     <View style={[styles.fill, styles.centred]}>
-      {posterKey && <MediaImage mediaKey={posterKey} contentFit={contentFit} style={styles.fill} />}
       {isActive && mayPlay && (
         <Playback key={`${props.mediaKey}/${attempt}`} contentFit={contentFit} onRetry={() => setAttempt(attempt + 1)} {...props} />
       )}

@@ -28,7 +28,7 @@ test('acceptance check 4: with two cameras, a dual recording makes one split cli
   await expect.poll(() => clipLabels(page)).toHaveLength(1)
 
   // Chromium's first fake camera, the front one here, shows green; its second shows a pale clock on black.
-  const { colorAt, data } = (await decodePicture((await publishFromEditor(page, member)).bytes)).frameAt(500)
+  const { colorAt, data } = (await decodePicture((await publishFromEditor(page, member)).bytes)).frames.at(-1)
   expect([0.48, 0.52].map((y) => colorName(colorAt(0.03, y)))).toEqual(['black', 'green'])
   expect(Math.max(...data.subarray(0, data.length / 4)), 'the clock shows in the upper half').toBeGreaterThan(40)
 })

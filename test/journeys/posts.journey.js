@@ -100,7 +100,8 @@ test('a post is liked, commented on, saved, edited, and deleted before its remix
 
 test('the Feed plays the Vibe in view, pages, refreshes, and shows what it saved when the server is away', async ({ server, openApp }) => {
   const ana = await server.member('Ana')
-  const postPhoto = async (caption) => publishPost(ana, { kind: 'photo', caption, project: { clips: [{ mediaKey: await uploadPhoto(ana) }] } })
+  const postPhoto = async (caption) =>
+    publishPost(ana, { kind: 'photo', caption, project: { clips: [{ mediaKey: await uploadPhoto(ana) }] } })
   await postPhoto('The oldest')
   while (!(await ok(ana.get('/feed'))).next) await postPhoto('In between')
   const [lower, upper] = [await publishVibe(ana), await publishVibe(ana, { audience: 'friends' })]

@@ -37,7 +37,7 @@ const pixelsNear = ({ data }, color) =>
   Array.from({ length: data.length / 3 }, (_, index) => [...data.subarray(3 * index, 3 * index + 3)])
     .filter((pixel) => colorDistance(pixel, color) < 50).length
 
-test('acceptance check 3: three recorded clips, reordered, with text, a sticker, music and a voiceover, go to Friends', async ({ server, openApp }) => {
+test('acceptance check 3: three recorded clips are edited and posted for friends alone', async ({ server, openApp }) => {
   const [ana, friend, stranger] = [await server.member('Ana'), await server.member('Ben'), await server.member('Cy')]
   await befriend(ana, friend)
   const page = await openApp(ana)

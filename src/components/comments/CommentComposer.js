@@ -31,6 +31,7 @@ export default function CommentComposer ({ targetType, targetId, onSent }) {
       onSent?.()
     }
   })
+  const canSend = success && !isPending
   const send = () => mutate({ targetType, targetId, text })
   return (
     <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }} style={styles.composer}>
@@ -48,7 +49,7 @@ export default function CommentComposer ({ targetType, targetId, onSent }) {
           onChangeText={setText}
           style={styles.input}
         />
-        <IconButton icon='arrow-up' tone='onAccent' label='Send comment' disabled={!success || isPending} onPress={send} style={styles.send} />
+        <IconButton icon='arrow-up' tone='onAccent' label='Send comment' disabled={!canSend} onPress={send} style={styles.send} />
       </View>
     </KeyboardStickyView>
   )

@@ -7,7 +7,9 @@ import { http } from '../../api/client'
 import { uploadFile } from '../../api/media'
 import { sessionAtom, store } from '../../state'
 import { compressVideo } from '../compressVideo'
-import { copyFile, downloadFile, fileSize, folderSize, keepFile, listFolder, openForWriting, readPart, removeFolder, writeFile } from '../files'
+import {
+  copyFile, downloadFile, fileSize, folderSize, keepFile, listFolder, openForWriting, readPart, removeFolder, writeFile
+} from '../files'
 import { saveToLibrary, shareFile } from '../sharing'
 
 jest.mock('expo-file-system', () => require('../../../test/phone/standIns/fileSystem'))

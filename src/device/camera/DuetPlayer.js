@@ -3,6 +3,8 @@ import { useEffect, useImperativeHandle, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import { startPlaying } from '../playback'
 
+const BARE_PANE = { playsInline: true, nativeControls: false, surfaceType: 'textureView', contentFit: 'cover' }
+
 /** Plays a duet's source beside the camera, and waits at `fromMs`. `ref` gets `timeMs()`. */
 export default function DuetPlayer ({ ref, uri, fromMs, isPlaying }) {
   const view = useRef()
@@ -16,7 +18,7 @@ export default function DuetPlayer ({ ref, uri, fromMs, isPlaying }) {
       player.currentTime = fromMs / 1000
     }
   }, [player, isPlaying, fromMs])
-  return <VideoView ref={view} playsInline player={player} surfaceType='textureView' nativeControls={false} contentFit='cover' style={styles.fill} />
+  return <VideoView ref={view} player={player} {...BARE_PANE} style={styles.fill} />
 }
 
 const styles = StyleSheet.create({ fill: { position: 'absolute', width: '100%', height: '100%' } })

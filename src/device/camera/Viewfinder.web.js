@@ -13,9 +13,10 @@ export default function Viewfinder ({ lens, mode, onReady, onError }) {
   useEffect(() => {
     const visit = new AbortController()
     const opening = openStreams(sidesOf(lens), mode === 'video')
+    const onEnded = () => onError(new Refusal('The camera was disconnected.'))
 
     function show (stream, index) {
-      stream.getVideoTracks()[0].addEventListener('ended', () => onError(new Refusal('The camera was disconnected.')), { signal: visit.signal })
+      stream.getVideoTracks()[0].addEventListener('ended', onEnded, { signal: visit.signal })
       return Object.assign(panes.current[index], { srcObject: stream }).play()
     }
 

@@ -37,7 +37,13 @@ export default function ClipStrip ({ reel }) {
   const strip = useRef()
   const showNewest = () => strip.current.scrollToEnd()
   return (
-    <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} onContentSizeChange={showNewest} contentContainerStyle={styles.tiles}>
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={showNewest}
+      contentContainerStyle={styles.tiles}
+    >
       {reel.project.clips.map((clip, index) => <ClipTile key={clip.id} reel={reel} clip={clip} number={index + 1} />)}
     </ScrollView>
   )

@@ -44,5 +44,5 @@ export default function DuetSource ({ reel, clip: { assetId, inMs, outMs }, reco
 
 const useStyles = themedStyles((theme) => ({
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  count: { width: 72, height: 72, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round, backgroundColor: theme.mediaScrim }
+  count: { minWidth: 70, padding: 20, alignItems: 'center', borderRadius: RADIUS.round, backgroundColor: theme.mediaScrim }
 }))

@@ -6,6 +6,8 @@ import { RADIUS, themedStyles } from '../../../theme'
 import { formatDuration } from '../../../utils/format'
 import { useElapsed } from '../hooks/useElapsed'
 
+const LONGEST = formatDuration(EDIT_LIMITS.durationMs.max)
+
 /** How much of a Vibe's length is used. */
 export default function Meter ({ clips, startedAt }) {
   const styles = useStyles()
@@ -14,7 +16,7 @@ export default function Meter ({ clips, startedAt }) {
   return (
     <View role='timer' style={styles.meter}>
       {Boolean(startedAt) && <View style={styles.light} />}
-      <Text variant='label' tone='onMedia' style={styles.digits}>{formatDuration(usedMs)} / {formatDuration(EDIT_LIMITS.durationMs.max)}</Text>
+      <Text variant='label' tone='onMedia' style={styles.digits}>{formatDuration(usedMs)} / {LONGEST}</Text>
     </View>
   )
 }

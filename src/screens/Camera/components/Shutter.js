@@ -15,12 +15,12 @@ const DRIFT = 400
 function Ring ({ startedAt, limitMs }) {
   const styles = useStyles()
   const theme = useTheme()
-  const elapsedMs = useElapsed(startedAt)
+  const arc = AROUND * useElapsed(startedAt) / limitMs
   return (
     <View style={styles.ring}>
       <Svg width={SIZE} height={SIZE}>
         <Circle {...RING} stroke={theme.onMedia} opacity={startedAt ? 0.4 : 1} />
-        {elapsedMs > 0 && <Circle {...RING} stroke={theme.accent} strokeLinecap='round' strokeDasharray={[AROUND * elapsedMs / limitMs, AROUND]} />}
+        {arc > 0 && <Circle {...RING} stroke={theme.accent} strokeLinecap='round' strokeDasharray={[arc, AROUND]} />}
       </Svg>
     </View>
   )

@@ -17,5 +17,6 @@ export function useCamera ({ isDuet }) {
   const { device, error } = outcome.opening === opening ? outcome : {}
 
   const retry = () => ask().then(() => setAttempt(attempt + 1))
-  return { mode, setMode, lens, setLens, lenses, denied, device, error, retry, key: opening.key, viewfinder: { lens, mode, onReady, onError } }
+  const viewfinder = { lens, mode, onReady, onError }
+  return { mode, setMode, lens, setLens, lenses, denied, device, error, retry, key: opening.key, viewfinder }
 }

@@ -19,7 +19,7 @@ const STAGES = {
   processing: { title: 'Processing', icon: 'color-wand-outline' }
 }
 
-const DISCARD_QUESTION = { title: 'Discard this post?', message: 'It won’t be posted. This doesn’t delete its draft.', verb: 'Discard post' }
+const DISCARD_QUESTION = { title: 'Discard this post?', message: 'It won’t be posted. Its draft stays.', verb: 'Discard post' }
 
 const discard = async (id) => await askToConfirm(DISCARD_QUESTION) && discardPost(id).catch(notifyFailure)
 

@@ -29,7 +29,9 @@ function Places ({ post: { topicIds, roomId, roomName } }) {
   ]
   return (
     <View style={styles.places}>
-      {places.map(({ path, ...look }) => <Chip key={path} role='link' aria-checked={undefined} {...look} onPress={() => router.push(path)} />)}
+      {places.map(({ path, ...look }) => (
+        <Chip key={path} role='link' aria-checked={undefined} {...look} onPress={() => router.push(path)} />
+      ))}
     </View>
   )
 }

@@ -1,7 +1,7 @@
 import { MB, Refusal } from '@sotto/core/limits'
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { getPriority, setPriority } from 'node:os'
+import { constants, getPriority, setPriority } from 'node:os'
 import { pipeline } from 'node:stream/promises'
 
 const LIMITS = { ffmpeg: { ms: 10 * 60_000, bytes: 1024 * MB }, ffprobe: { ms: 2 * 60_000, bytes: 64 * MB } }
@@ -22,7 +22,7 @@ async function run (command, args, { signal, input = [] } = {}) {
   const child = spawn(command, args.map(String), { env, signal, killSignal: 'SIGKILL' })
   // Not spawn's own `timeout`, which keeps the process alive if the command is missing.
   const timer = setTimeout(() => child.kill('SIGKILL'), LIMITS[command].ms)
-  if (child.pid) setPriority(child.pid, Math.max(NICENESS, getPriority()))
+  if (child.pid) setPriority(child.pid, Math.min(getPriority() + NICENESS, constants.priority.PRIORITY_LOW))
   const chunks = []
   let log = ''
   child.stdout.on('data', (chunk) => child.stdout.bytesRead > LIMITS[command].bytes ? child.kill('SIGKILL') : chunks.push(chunk))
@@ -37,7 +37,7 @@ async function run (command, args, { signal, input = [] } = {}) {
   return { bytes: Buffer.concat(chunks.splice(0)), log }
 }
 
-/** Gives the `bytes` that FFmpeg wrote out and the end of its `log`. Options: a `signal`, and `input`, a list of buffers for stdin. */
+/** Gives the `bytes` that FFmpeg wrote out and the end of its `log`. Options: `signal`, and `input`: buffers, or promises of them. */
 export const ffmpeg = (args, options) => run('ffmpeg', ['-nostdin', '-hide_banner', '-nostats', '-v', 'error', ...args], options)
 
 export const ffprobe = (args, options) => run('ffprobe', ['-v', 'error', ...args], options)

@@ -28,7 +28,7 @@ export async function readTrack (bytes, firstSec = 0) {
 /** A stored MP4's picture: its decoder `config`, and `readGop(sec)` for the packets of the GOP that holds a time. */
 export async function openStoredVideo (file) {
   const read = (start, end) => readFileBytes(file, start, end)
-  const source = new CustomSource({ getSize: () => file.size, read, prefetchProfile: 'fileSystem' })
+  const source = new CustomSource({ getSize: () => file.size, read, prefetchProfile: 'network' })
   const track = await new Input({ source, formats: [MP4] }).getPrimaryVideoTrack()
   const sink = new EncodedPacketSink(track)
 
@@ -47,7 +47,7 @@ async function feed (source, { config, packets }) {
   }
 }
 
-/** An MP4 of an H.264 and an AAC track, either optional, with its index first and no tags. */
+/** An MP4 of an H.264 and an AAC track, either optional, with its index first and no tags. The sound may still be on its way. */
 export async function writeMp4 ({ video, audio }) {
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target: new BufferTarget() })
   const [videoSource, audioSource] = [new EncodedVideoPacketSource('avc'), new EncodedAudioPacketSource('aac')]
@@ -55,7 +55,7 @@ export async function writeMp4 ({ video, audio }) {
   if (audio) output.addAudioTrack(audioSource)
   await output.start()
   if (video) await feed(videoSource, video)
-  if (audio) await feed(audioSource, audio)
+  if (audio) await feed(audioSource, await audio)
   await output.finalize()
   return Buffer.from(output.target.buffer)
 }

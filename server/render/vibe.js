@@ -7,9 +7,11 @@ import { renderSound } from './sound/index.js'
 
 export async function renderVibe (job) {
   const media = await openMedia(job)
-  const [audio, { video, thumbnail }] = await Promise.all([renderSound(media, job), renderPicture(media, job)])
+  const audio = renderSound(media, job)
+  const drawing = renderPicture(media, job)
+  const [{ thumbnail }, bytes] = await Promise.all([drawing, drawing.then(({ video }) => writeMp4({ video, audio })), audio])
   return {
-    picture: { bytes: await writeMp4({ video, audio }), kind: 'video', contentType: 'video/mp4' },
+    picture: { bytes, kind: 'video', contentType: 'video/mp4' },
     thumbnail,
     durationSec: durationOf(job.edit.clips) / 1000,
     ...FRAME

@@ -61,6 +61,13 @@ for (const [name, [source, volume]] of Object.entries(MIXES)) {
   })
 }
 
+test('a long mix, which is encoded in parts, has no seam', async () => {
+  const { samples, toneDb } = await decodeSound(await withTake('aevalsrc=0.2*sin(2*PI*437*t):s=48000', 36))
+  const height = 10 ** (toneDb(437, 1000, 2000) / 20)
+  const errors = samples.map((sample, at) => Math.abs(sample - height * Math.sin(2 * Math.PI * 437 * at / 48_000)))
+  assertNear(errors.subarray(4800, -4800).reduce((most, error) => Math.max(most, error)) / height, 0, 0.05, 'The largest error')
+})
+
 test('a 30 dB contrast is kept', async () => {
   const sound = await decodeSound(await withTake('aevalsrc=sin(2*PI*500*t)*if(lt(t\\,3)\\,0.0158\\,0.5)', 6))
   assertNear(sound.rmsDb(3500, 5500) - sound.rmsDb(500, 2500), 30, 0.5)

@@ -1,11 +1,7 @@
 import { LOUDNESS } from '@sotto/core/edit/mix'
-import { AAC_FIRST_PACKET_SEC } from '../../media/encoders.js'
-import { ffmpeg } from '../../media/ffmpeg.js'
-import { readTrack } from '../../media/mp4.js'
-import { ENCODE_ARGS, PLAY_BACK_ARGS } from './args.js'
+import { encodeMix } from './encode.js'
 import { loudnessOf } from './loudness.js'
 import { amplifyUnder, excessDb } from './peaks.js'
-import { stereoOf } from './samples.js'
 
 const TOLERANCE_LU = 0.7
 const MOST_CORRECTIONS = 5
@@ -44,15 +40,14 @@ async function level (mix, fader, ceilingDb) {
 export async function master (mix, signal) {
   const fader = faderOn(mix)
   let ceilingDb = LOUDNESS.truePeakDb - ENCODER_HEADROOM_DB
-  await level(mix, fader, ceilingDb)
+  let levelling = level(mix, fader, ceilingDb)
 
   for (let pass = 0; ; pass++) {
-    const { bytes } = await ffmpeg(ENCODE_ARGS, { signal, input: [Buffer.from(mix.buffer)] })
-    const heard = stereoOf((await ffmpeg(PLAY_BACK_ARGS, { signal, input: [bytes] })).bytes)
+    const { track, heard } = await encodeMix(mix, levelling, signal)
     const overDb = await excessDb(heard, LOUDNESS.truePeakDb - METER_MARGIN_DB)
     const shortfallDb = pass < MOST_CORRECTIONS ? await fader.shortfallOf(heard) : 0
-    if (!overDb && Math.abs(shortfallDb) < TOLERANCE_LU) return readTrack(bytes, AAC_FIRST_PACKET_SEC)
+    if (!overDb && Math.abs(shortfallDb) < TOLERANCE_LU) return track
     if (overDb) ceilingDb -= overDb + ENCODER_HEADROOM_DB / 2
-    await fader.move(shortfallDb, ceilingDb)
+    levelling = fader.move(shortfallDb, ceilingDb)
   }
 }

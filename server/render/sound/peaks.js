@@ -26,14 +26,20 @@ function peakAfter (stereo, at) {
 
 const isCrest = (stereo, at) => !(Math.abs(stereo[at - 2]) > Math.abs(stereo[at]) || Math.abs(stereo[at + 2]) > Math.abs(stereo[at]))
 
+function peakOver (floor, stereo, start, end) {
+  let peak = 0
+  for (let at = start; at < end; at++) {
+    const height = Math.abs(stereo[at])
+    if (height > floor && isCrest(stereo, at)) peak = Math.max(peak, height, peakAfter(stereo, at - 2), peakAfter(stereo, at))
+  }
+  return peak
+}
+
 /** Each block's true peak, or zero where the block stays far under `level`. */
 async function peaksNear (stereo, level) {
   const peaks = new Float32Array(Math.ceil(stereo.length / 2 / BLOCK))
   await forEachBlock(0, stereo.length / 2, BLOCK, (from, to, block) => {
-    for (let at = 2 * from; at < 2 * to; at++) {
-      const height = Math.abs(stereo[at])
-      if (height > level / 2 && isCrest(stereo, at)) peaks[block] = Math.max(peaks[block], height, peakAfter(stereo, at - 2), peakAfter(stereo, at))
-    }
+    peaks[block] = peakOver(level / 2, stereo, 2 * from, 2 * to)
   })
   return peaks
 }

@@ -41,9 +41,10 @@ async function play (project) {
   clock.play()
 }
 
-afterEach(() => {
+afterEach(async () => {
   clock.pause()
   stop()
+  await jest.advanceTimersByTimeAsync(0)
   expect(alive()).toEqual([])
   expect(removeFile.mock.calls.flat()).toEqual(writeFile.mock.calls.map(([path]) => path))
 })

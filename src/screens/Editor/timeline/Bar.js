@@ -6,6 +6,7 @@ import { Sticky } from './Scrolling'
 import { BAR_HEIGHT, CLIPPED, CORNER } from './sizes'
 
 const NARROWEST_PX = 6
+const NARROWEST_LABELLED_PX = 26
 
 /** How anything on a lane looks. With `children`, such as a waveform, the title moves up to leave them room. */
 export default function Bar ({ box, color, icon, title, children }) {
@@ -13,10 +14,12 @@ export default function Bar ({ box, color, icon, title, children }) {
   return (
     <View style={[styles.bar, { width: Math.max(NARROWEST_PX, box.width - 2), backgroundColor: ground }]}>
       {children}
-      <Sticky box={box} style={[styles.label, children && styles.raised]}>
-        <Icon name={icon} size={children ? 12 : 14} style={{ color: ink }} />
-        <Text variant='tag' numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.title, { color: ink }]}>{title}</Text>
-      </Sticky>
+      {box.width >= NARROWEST_LABELLED_PX && (
+        <Sticky box={box} style={[styles.label, children && styles.raised]}>
+          <Icon name={icon} size={children ? 12 : 14} style={{ color: ink }} />
+          <Text variant='tag' numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.title, { color: ink }]}>{title}</Text>
+        </Sticky>
+      )}
     </View>
   )
 }

@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { launchOptions } from '../helpers/chromium.js'
 import { colorDistance, colorName, decodePicture, decodeSound } from '../helpers/decode.js'
-import { hexOf, makeTone } from '../helpers/footage.js'
+import { makeTone } from '../helpers/footage.js'
 import { befriend, statusOf } from '../helpers/social.js'
 import { deselect, reorder, seekTo, tool } from './support/editor.js'
 import { button, expect, openTab, test } from './support/fixtures.js'
-import { letRecordingRun, openPost, progressCard, publishFromEditor, stripClip } from './support/posting.js'
+import { letRecordingRun, openPost, pointCamerasAt, progressCard, publishFromEditor, stripClip } from './support/posting.js'
 import { addMusic, recordTake } from './support/sound.js'
 
 const VOICE_HZ = 3300
@@ -16,16 +16,8 @@ const microphoneWav = path.join(tmpdir(), `sotto-voice-${VOICE_HZ}.wav`)
 test.use({ launchOptions: launchOptions({ microphoneWav }) })
 test.beforeAll(async () => writeFile(microphoneWav, await makeTone({ hz: VOICE_HZ })))
 
-/** Chromium's fake camera always shows the same, so this one shows `window.scene`, a colour, in silence. */
-function installSceneCamera () {
-  const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices)
-  const context = Object.assign(document.createElement('canvas'), { width: 90, height: 160 }).getContext('2d', { alpha: false })
-  setInterval(() => Object.assign(context, { fillStyle: window.scene }).fillRect(0, 0, 90, 160), 15)
-  navigator.mediaDevices.getUserMedia = async (wanted) => wanted.video ? context.canvas.captureStream(30) : open(wanted)
-}
-
 async function holdToRecord (page, color) {
-  await page.evaluate((hex) => { window.scene = hex }, hexOf(color))
+  await pointCamerasAt(page, color)
   await expect(button(page, 'Record')).toBeEnabled()
   await button(page, 'Record').hover()
   await page.mouse.down()
@@ -41,7 +33,7 @@ test('acceptance check 3: three recorded clips are edited and posted for friends
   const [ana, friend, stranger] = [await server.member('Ana'), await server.member('Ben'), await server.member('Cy')]
   await befriend(ana, friend)
   const page = await openApp(ana)
-  await page.evaluate(installSceneCamera)
+  await pointCamerasAt(page, 'green')
   await openTab(page, 'Camera')
   for (const color of ['green', 'blue', 'cyan']) await holdToRecord(page, color)
   await expect(stripClip(page, 3)).toBeVisible()

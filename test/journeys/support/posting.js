@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { download, publishPost, settled, upload } from '../../../dev/apiClient.js'
-import { makeClip } from '../../helpers/footage.js'
+import { hexOf, makeClip } from '../../helpers/footage.js'
 import { chooseFiles } from './editor.js'
 import { button, expect } from './fixtures.js'
 
@@ -39,6 +39,25 @@ export async function publishVibe (member, { color, hz, ...fields } = {}) {
   const mediaKey = await upload(member, await makeClip({ color, hz }))
   return publishPost(member, { project: { clips: [{ mediaKey, inMs: 0, outMs: 1000 }] }, ...fields })
 }
+
+function showScenes (scenes) {
+  const isInstalled = Boolean(window.scenes)
+  window.scenes = scenes
+  if (isInstalled) return
+  const { mediaDevices } = navigator
+  const open = mediaDevices.getUserMedia.bind(mediaDevices)
+  mediaDevices.getUserMedia = async (wanted) => {
+    if (!wanted.video?.deviceId) return open(wanted)
+    const cameras = (await mediaDevices.enumerateDevices()).filter(({ kind }) => kind === 'videoinput')
+    const index = cameras.findIndex(({ deviceId }) => deviceId === wanted.video.deviceId.exact)
+    const context = Object.assign(document.createElement('canvas'), { width: 90, height: 160 }).getContext('2d', { alpha: false })
+    setInterval(() => Object.assign(context, { fillStyle: window.scenes[index] }).fillRect(0, 0, 90, 160), 30)
+    return context.canvas.captureStream(30)
+  }
+}
+
+/** Makes each fake camera show one colour, in silence. Chromium's own never change, and its second records as black. */
+export const pointCamerasAt = (page, ...colors) => page.evaluate(showScenes, colors.map(hexOf))
 
 /** A tile of the Camera's clip strip, counting from 1. */
 export const stripClip = (page, number) => button(page, `Delete clip ${number}`)

@@ -18,7 +18,7 @@ export const groupDetailsSchema = z.object({ name: boundedText(TEXT_LIMITS.group
 
 export const newConversationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('direct'), memberIds: z.array(id).length(1, 'Choose one person') }),
-  groupDetailsSchema.extend({
+  groupDetailsSchema.partial().extend({
     type: z.literal('group'),
     memberIds: z.array(id).min(1, 'Choose who is in the group').max(groupMembers.max - 1, groupMembers.message)
   })
@@ -39,3 +39,7 @@ export const newMessageSchema = z.object({
   text: messageTextSchema.nullish(),
   attachment: attachmentSchema.nullish()
 }).refine((message) => message.text || message.attachment, 'Write a message or attach something')
+
+export const typingSchema = z.object({ conversationId: id })
+
+export const receiptSchema = typingSchema.extend({ messageId: id })

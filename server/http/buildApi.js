@@ -42,6 +42,8 @@ export async function buildApi (services) {
   api.addHook('onRequest', authenticate)
   await limitRates(api)
   readBodies(api)
+  // A body can take minutes to arrive, and its session may end meanwhile.
+  api.addHook('preHandler', async (request) => { if (request.body) await authenticate(request) })
 
   for (const [, route] of await loadModules(new URL('../controllers/', import.meta.url))) api.route(route)
   await serveWebApp(api)

@@ -2,7 +2,7 @@ import * as z from 'zod'
 import { found, validated } from '../errors.js'
 
 /** Path parameters that are all ids. */
-export const idParams = (...names) => z.object(Object.fromEntries(names.map((name) => [name, z.guid()])))
+export const idParams = (...names) => z.object(Object.fromEntries(names.map((name) => [name, z.guid().toLowerCase()])))
 
 /**
  * A Fastify route from one operation. `run` gets the services, the member's `userId` and the validated
@@ -22,5 +22,5 @@ export function operation ({ route, status = 200, config, params, query, body, r
     })
     return result === undefined ? reply.code(204).send() : result
   }
-  return { method, url, config, handler }
+  return { method, url, config, handler, exposeHeadRoute: config?.isPublic }
 }

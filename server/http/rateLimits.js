@@ -11,7 +11,7 @@ export async function limitRates (api) {
   const [countSignIn, countWrite] = [SIGN_INS_PER_ADDRESS, WRITES_PER_MEMBER].map((limit) => api.createRateLimit(limit))
 
   api.addHook('onRequest', async (request, reply) => {
-    if (['GET', 'HEAD'].includes(request.method)) return
+    if (['GET', 'HEAD', 'OPTIONS'].includes(request.method)) return
     const { isExceeded, ttlInSeconds } = await (request.session ? countWrite : countSignIn)(request)
     if (!isExceeded) return
     reply.header('Retry-After', ttlInSeconds)

@@ -6,7 +6,16 @@ import sql from 'sql-template-tag'
 import * as z from 'zod'
 import { ApiError, found, tooFast, tooLarge, validated } from '../errors.js'
 
-export const TUS_HEADERS = ['Location', 'Tus-Resumable', 'Upload-Offset', 'Upload-Length', 'Upload-Metadata', 'Cache-Control']
+const EXTENSIONS = ['creation', 'creation-with-upload']
+
+export const TUS_SUPPORT = {
+  'Tus-Resumable': '1.0.0',
+  'Tus-Version': '1.0.0',
+  'Tus-Extension': EXTENSIONS.join(),
+  'Tus-Max-Size': Math.max(...Object.values(UPLOAD_LIMITS).map((limit) => limit.max))
+}
+
+export const TUS_HEADERS = [...Object.keys(TUS_SUPPORT), 'Location', 'Upload-Offset', 'Upload-Length', 'Upload-Metadata', 'Cache-Control']
 
 const ERROR_CODES = { 404: 'not_found', 409: 'conflict', 413: 'too_large' }
 
@@ -15,9 +24,12 @@ const metadataSchema = z.object({
   name: boundedText(TEXT_LIMITS.fileName).nullish()
 })
 
+// When a part breaks off, the tus server frees its lock while the last bytes are still on their way to the disk.
+const writesUnderWay = new Map()
+
 /** One member's view of the store. The tus server checks no ownership, so this does. */
 class MemberUploads extends DataStore {
-  extensions = ['creation', 'creation-with-upload']
+  extensions = EXTENSIONS
 
   constructor ({ db, media, userId }) {
     super()
@@ -35,19 +47,23 @@ class MemberUploads extends DataStore {
   }
 
   async getUpload (key) {
+    await Promise.allSettled([writesUnderWay.get(key)])
     const [file] = await this.media.find(sql`key = ${key} and owner_id = ${this.userId} and attached_id is null`)
     const { size, received, kind } = found(file)
     return new Upload({ id: key, size, offset: received, metadata: { kind } })
   }
 
   write (source, key, offset) {
-    return this.media.append(key, offset, source)
+    const writing = this.media.append(key, offset, source).finally(() => writesUnderWay.delete(key))
+    writesUnderWay.set(key, writing)
+    return writing
   }
 }
 
 const locker = new MemoryLocker()
 
-const protocolError = (status, text) => new ApiError(status, ERROR_CODES[status] ?? 'invalid', text.trim())
+// The tus server answers 501 to an extension that we don't offer, which is the client's mistake.
+const protocolError = (status, text) => new ApiError(status === 501 ? 400 : status, ERROR_CODES[status] ?? 'invalid', text.trim())
 
 /** Runs one tus request and puts its headers on the reply. Errors take the API's usual form. */
 export async function answerTus ({ request, reply, ...context }) {
@@ -65,7 +81,8 @@ export async function answerTus ({ request, reply, ...context }) {
   const response = await server.handleWeb(new Request(new URL(request.url, 'http://localhost'), {
     method: request.method,
     headers: request.headers,
-    body: request.method === 'HEAD' ? null : request.raw,
+    // Given the Node stream itself, Request would copy every chunk.
+    body: request.method === 'HEAD' ? null : ReadableStream.from(request.raw),
     duplex: 'half'
   }))
   if (!response.ok) throw protocolError(response.status, await response.text())

@@ -5,7 +5,7 @@ export const ATTACHMENT_NOUNS = { image: 'Photo', video: 'Video', voice: 'Voice 
 
 export const partnerIn = (chat, myId) => chat.members.find((member) => member.id !== myId) ?? DELETED_USER
 
-export const titleOf = (chat, myId) => chat.name ?? partnerIn(chat, myId).displayName
+export const titleOf = (chat, myId) => chat.type === 'group' ? chat.name ?? 'Group' : partnerIn(chat, myId).displayName
 
 const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
 const WEEKDAY = new Intl.DateTimeFormat(undefined, { weekday: 'long' })

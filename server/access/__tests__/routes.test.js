@@ -6,7 +6,10 @@ import { startTestServer } from '../../../test/helpers/server.js'
 const server = await startTestServer({ hasWorker: false })
 after(server.stop)
 
-const PUBLIC = ['GET /health', 'POST /accounts', 'POST /accounts/restore', 'GET /', 'GET /app', 'GET /app/*', 'OPTIONS *']
+const PUBLIC = [
+  'POST /accounts', 'POST /accounts/restore', 'OPTIONS *', 'OPTIONS /media',
+  ...['/health', '/', '/app', '/app/*'].flatMap((url) => [`GET ${url}`, `HEAD ${url}`])
+]
 
 async function routesThatAnswer (headers) {
   const answering = []

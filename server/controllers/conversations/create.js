@@ -17,8 +17,8 @@ async function openDirect (tx, { userId }, [partnerId]) {
 
 async function openGroup (tx, { settings, userId, body }, otherIds) {
   const id = randomUUID()
-  await tx.rows(sql`
-    insert into conversations (id, type, sealed_name, admin_id) values (${id}, 'group', ${sealName(settings, id, body.name)}, ${userId})`)
+  const sealedName = body.name && sealName(settings, id, body.name)
+  await tx.rows(sql`insert into conversations (id, type, sealed_name, admin_id) values (${id}, 'group', ${sealedName}, ${userId})`)
   await seatMembers(tx, id, [userId, ...otherIds])
   return { id }
 }

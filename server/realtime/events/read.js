@@ -1,11 +1,11 @@
+import { receiptSchema } from '@sotto/core/chat'
 import sql from 'sql-template-tag'
-import * as z from 'zod'
 import { seatSeesMessage } from '../../access/chats.js'
 import { announce } from '../notices.js'
 
 export default {
   event: 'read',
-  body: z.object({ conversationId: z.guid(), messageId: z.guid() }),
+  body: receiptSchema,
   async run ({ db, userId, body }) {
     await db.rows(sql`
       update conversation_members seat set read_position = message.position from messages message

@@ -1,11 +1,11 @@
+import { typingSchema } from '@sotto/core/chat'
 import sql from 'sql-template-tag'
-import * as z from 'zod'
 import { canWriteInChat } from '../../access/chats.js'
 import { announce } from '../notices.js'
 
 export default {
   event: 'typing',
-  body: z.object({ conversationId: z.guid() }),
+  body: typingSchema,
   async run ({ db, userId, body }) {
     await db.rows(sql`
       select ${announce({ event: 'typing', ...body, userId })} from conversations chat

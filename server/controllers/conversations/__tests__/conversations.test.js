@@ -168,3 +168,18 @@ test('chats list by their latest message, with unread counts that reading lowers
   assert.deepEqual([await ok(ben.get('/conversations/unread')), await ok(ana.get('/conversations/unread'))], [{ count: 1 }, { count: 0 }])
   assert.deepEqual((await historyOf(ana, top)).map((message) => message.readBy), [[], [ben.id], [ben.id]])
 })
+
+test('a group needs no name', async () => {
+  const [ana, ben, cy] = await trio()
+  const chat = await ok(ana.post('/conversations', { type: 'group', memberIds: [ben.id, cy.id] }))
+  assert.deepEqual([chat.name, chat.memberIds.length], [null, 3])
+})
+
+test('a chat’s unread count stops at 1,000, so a long absence costs no more to count', async () => {
+  const [ana, ben] = await trio()
+  const chat = await makeDirect(ana, ben)
+  await server.db.rows(sql`
+    insert into messages (id, conversation_id, position, sender_id, client_id, sealed_content)
+    select gen_random_uuid(), ${chat.id}, turn, ${ben.id}, turn, '' from generate_series(1, 1200) turn`)
+  assert.deepEqual(await ok(ana.get('/conversations/unread')), { count: 1000 })
+})

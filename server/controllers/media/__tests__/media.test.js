@@ -3,9 +3,11 @@ import fc from 'fast-check'
 import assert from 'node:assert/strict'
 import { randomBytes } from 'node:crypto'
 import { readFile, writeFile } from 'node:fs/promises'
+import { request } from 'node:http'
 import { after, test } from 'node:test'
 import sql from 'sql-template-tag'
 import { download, upload } from '../../../../dev/apiClient.js'
+import { eventually } from '../../../../test/helpers/eventually.js'
 import { startTestServer } from '../../../../test/helpers/server.js'
 
 const server = await startTestServer()
@@ -15,8 +17,8 @@ const owner = await server.member()
 const TUS = { 'Tus-Resumable': '1.0.0' }
 const begin = (size, kind = 'file') =>
   owner.post('/media', undefined, { headers: { ...TUS, 'Upload-Length': size, 'Upload-Metadata': `kind ${btoa(kind)}` } })
-const sendPart = (key, offset, bytes, member = owner) =>
-  member.patch(`/media/${key}`, bytes, { headers: { ...TUS, 'Upload-Offset': offset, 'Content-Type': 'application/offset+octet-stream' } })
+const partHeaders = (offset) => ({ ...TUS, 'Upload-Offset': offset, 'Content-Type': 'application/offset+octet-stream' })
+const sendPart = (key, offset, bytes, member = owner) => member.patch(`/media/${key}`, bytes, { headers: partHeaders(offset) })
 const storedFile = async (key) => (await server.media.find(sql`key = ${key}`))[0]
 
 test('parts of any size read back whole and by any range', async () => {
@@ -105,4 +107,30 @@ test('a flipped byte in a stored file is an error, never wrong bytes', async () 
   await assert.rejects(download(owner, key))
   assert.equal((await owner.get(`/media/${key}`, { headers: { Range: `bytes=${2 * MB}-` } })).status, 500)
   assert.equal((await owner.get(`/media/${key}`, { headers: { Range: 'bytes=0-99' } })).status, 206)
+})
+
+test('anyone may ask what the tus server supports', async () => {
+  const { status, headers } = await fetch(`${server.url}/media`, { method: 'OPTIONS' })
+  assert.equal(status, 204)
+  assert.deepEqual(['version', 'extension', 'max-size'].map((name) => headers.get(`tus-${name}`)),
+    ['1.0.0', 'creation,creation-with-upload', String(200 * MB)])
+})
+
+test('a stock tus client may send bytes with the creation, but must know the size', async () => {
+  const bytes = randomBytes(200_000)
+  assert.ok(bytes.equals(await download(owner, await upload(owner, bytes, { uploadDataDuringCreation: true, chunkSize: 150_000 }))))
+  const { originalResponse } = await upload(owner, bytes, { uploadLengthDeferred: true, chunkSize: 150_000 }).catch((error) => error)
+  assert.equal(originalResponse.getStatus(), 400)
+})
+
+test('a part that breaks off keeps the bytes that arrived', async () => {
+  const bytes = randomBytes(12 * MB)
+  const { key } = (await begin(bytes.length)).data
+  const headers = { ...partHeaders(0), Authorization: `Bearer ${owner.token}`, 'Content-Length': bytes.length }
+  const part = request(`${server.url}/media/${key}`, { method: 'PATCH', headers }).on('error', () => {})
+  part.write(bytes.subarray(0, 10 * MB))
+  await eventually(async () => (await storedFile(key)).received)
+  part.destroy()
+  await upload(owner, bytes, { uploadUrl: `${server.url}/media/${key}` })
+  assert.ok(bytes.equals(await download(owner, key)))
 })

@@ -8,8 +8,11 @@ export default operation({
   route: 'DELETE /rooms/:id/media/:mediaId',
   params: idParams('id', 'mediaId'),
   run: ({ db, userId, params }) => db.transaction(async (tx) => {
-    const { id, canDelete } = await readRoomMedia(tx, userId, params.id, params.mediaId)
+    const isItem = sql`id = ${params.mediaId} and room_id = ${params.id}`
+    // Authors may take their media back even from a room that they can no longer see.
+    const isAuthor = await tx.row(sql`select from room_media where ${isItem} and author_id = ${userId}`)
+    const canDelete = isAuthor || (await readRoomMedia(tx, userId, params.id, params.mediaId)).canDelete
     if (!canDelete) throw refused('Only its author, the owner and admins can delete this')
-    await deleteRoomMedia(tx, sql`id = ${id}`)
+    await deleteRoomMedia(tx, isItem)
   })
 })

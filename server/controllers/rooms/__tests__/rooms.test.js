@@ -82,3 +82,14 @@ test('a room video loses its location, gets a thumbnail, and goes with the room'
   await ok(owner.delete(`/rooms/${room.id}`))
   for (const key of [raw, mediaKey, thumbKey]) assert.equal(await statusOf(member.get(`/media/${key}`)), 404)
 })
+
+test('someone who left or was removed can still delete their own media, and learns nothing of the rest', async () => {
+  const room = await makeRoom(owner, { members: [member, visitor] })
+  const [left, removed, kept] = await Promise.all([member, visitor, owner].map((author) => ok(addRoomPhoto(author, room))))
+  await ok(member.post(`/rooms/${room.id}/leave`))
+  await ok(owner.patch(`/rooms/${room.id}/members/${visitor.id}`, { status: 'removed' }))
+  const remove = (actor, item) => statusOf(actor.delete(`/rooms/${room.id}/media/${item.id}`))
+  assert.deepEqual([await remove(member, kept), await remove(member, left), await remove(visitor, removed)], [404, 204, 204])
+  assert.deepEqual(await listIds(owner, `/rooms/${room.id}/media`), [kept.id])
+  assert.equal(await statusOf(owner.get(`/media/${left.mediaKey}`)), 404)
+})

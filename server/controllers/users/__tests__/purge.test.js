@@ -3,9 +3,11 @@ import { readdir } from 'node:fs/promises'
 import { after, test } from 'node:test'
 import sql, { raw } from 'sql-template-tag'
 import { ok, publishPost, upload } from '../../../../dev/apiClient.js'
+import { friendsOnline, historyOf, makeDirect } from '../../../../test/helpers/chat.js'
 import { eventually } from '../../../../test/helpers/eventually.js'
 import { startTestServer } from '../../../../test/helpers/server.js'
 import { addRoomPhoto, befriend, makeRoom, postPhoto, statusOf, uploadPhoto } from '../../../../test/helpers/social.js'
+import { unseal } from '../../../sealing.js'
 
 const server = await startTestServer()
 after(server.stop)
@@ -21,6 +23,8 @@ async function tablesHolding (text) {
   }
   return holding
 }
+
+const jobsDone = () => eventually(async () => !await server.db.row(sql`select from graphile_worker.jobs`))
 
 async function stillOnDisk (keys) {
   const files = await readdir(server.settings.mediaDir, { recursive: true })
@@ -54,9 +58,23 @@ test('after a purge none of an account’s files are on disk, and none of its wo
 
   await ok(member.delete('/me?remixes=delete'))
   assert.equal(await statusOf(server.guest.post('/accounts/restore', { phrase: member.phrase })), 404)
-  await eventually(async () => !await server.db.row(sql`select from graphile_worker.jobs`))
+  await jobsDone()
 
   assert.deepEqual(await stillOnDisk([...doomed, kept.mediaKey]), [kept.mediaKey])
   assert.deepEqual(await tablesHolding(MARK), [])
   assert.equal(await statusOf(server.guest.post('/accounts', { handle: member.handle, displayName: 'Next' })), 201)
+})
+
+test('a purge also erases what its messages said about their files', async () => {
+  const [member, friend] = await friendsOnline(server, 'Ana', 'Ben')
+  const chat = await makeDirect(member, friend)
+  const key = await upload(member, 'notes', { kind: 'file', name: `${MARK}.pdf` })
+  const { id } = await member.send(chat, { text: 'Here', attachment: { type: 'file', key } })
+  await ok(member.delete('/me'))
+  await jobsDone()
+
+  const { sealedContent } = await server.db.row(sql`select sealed_content from messages where id = ${id}`)
+  assert.doesNotMatch(unseal(server.settings.encryptionKey, sealedContent, `message ${id}`).toString(), new RegExp(MARK))
+  const [{ text, attachment }] = await historyOf(friend, chat)
+  assert.deepEqual([text, attachment], ['Here', { type: 'file', key: null }])
 })

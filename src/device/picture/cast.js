@@ -17,11 +17,12 @@ function borrowDecoder (onGranted) {
 
 /**
  * The players, photos and drawings that are open, by their role's key. `open(role, events)` promises
- * `{ picture, release }`; a player adds `cue` and `isSettled`.
+ * `{ picture, release }`; a player adds `cue` and `isSettled`, and its `release` gives a promise if it can't go at once.
  */
 export function createCast (open, onChange) {
   let members = new Map()
   let loan = null
+  let lingering = 0
 
   async function start (member) {
     const isWanted = () => members.get(member.role.key) === member
@@ -32,12 +33,28 @@ export function createCast (open, onChange) {
     member.isStarted = true
     member.source = await open(member.role, { onChange, onError: fail }).catch(fail)
     if (isWanted()) onChange()
-    else member.source?.release()
+    else dismiss(member)
+  }
+
+  function dismiss ({ source }) {
+    const leaving = source?.release()
+    if (!leaving) return
+    lingering++
+    leaving.then(() => {
+      lingering--
+      startWaiting()
+    })
   }
 
   function startWaiting () {
     const all = [...members.values()]
-    let free = OWN_DECODERS + (loan?.isGranted ? 1 : 0) - all.filter(({ role, isStarted }) => isStarted && needsDecoder(role)).length
+    const players = all.filter(({ role }) => needsDecoder(role))
+    if (players.length > OWN_DECODERS) loan ??= borrowDecoder(startWaiting)
+    if (players.length + lingering <= OWN_DECODERS) {
+      loan?.giveBack()
+      loan = null
+    }
+    let free = OWN_DECODERS + (loan?.isGranted ? 1 : 0) - lingering - players.filter(({ isStarted }) => isStarted).length
     all.filter(({ role, isStarted }) => !isStarted && (!needsDecoder(role) || free-- > 0)).forEach(start)
   }
 
@@ -45,13 +62,7 @@ export function createCast (open, onChange) {
   function keep (roles) {
     const before = members
     members = new Map(roles.map((role) => [role.key, before.get(role.key) ?? { role }]))
-    before.forEach(({ source }, key) => members.has(key) || source?.release())
-    if (roles.filter(needsDecoder).length > OWN_DECODERS) {
-      loan ??= borrowDecoder(startWaiting)
-    } else {
-      loan?.giveBack()
-      loan = null
-    }
+    before.forEach((member, key) => members.has(key) || dismiss(member))
     startWaiting()
   }
 

@@ -7,6 +7,7 @@ const NUDGE_MS = 0.5
 
 // Skia tells nothing of a seek but the frame that it brings, and one within a frame brings none.
 const SEEK_PATIENCE_MS = 600
+const SEEK_GRACE_MS = 150
 const OPEN_PATIENCE_MS = 5000
 
 /** Skia replaces the frame on the main thread without a lock, so it is read there. */
@@ -22,7 +23,7 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
   let frameAtMs = null
   let seekEndsAt = null
   let isRunning = false
-  let isReleased = false
+  let soughtAt = -Infinity
   let request = null
   video.setVolume(0)
   video.setLooping(false)
@@ -47,9 +48,7 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
     const hasNews = takeFrame() || performance.now() > (seekEndsAt ?? Infinity)
     if (hasNews) seekEndsAt = null
     if (isRunning || seekEndsAt) watch()
-    // A seek calls back into the video when it ends, so the video has to outlive it.
-    else if (isReleased) video.dispose()
-    if (hasNews && !isReleased) report()
+    if (hasNews) report()
   }
 
   const report = () => player.picture ? onChange() : onError(new Error('The video gave no frame'))
@@ -60,9 +59,10 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
     timeMs: () => video.currentTime(),
     isSeeking: () => seekEndsAt !== null,
     seek (ms) {
+      if (player.picture && ms + NUDGE_MS >= frameAtMs && ms + NUDGE_MS < frameAtMs + source.frameMs) return
       video.seek(ms + NUDGE_MS)
-      const isSameFrame = player.picture && ms + NUDGE_MS >= frameAtMs && ms + NUDGE_MS < frameAtMs + source.frameMs
-      if (!isSameFrame) seekEndsAt = performance.now() + (player.picture ? SEEK_PATIENCE_MS : OPEN_PATIENCE_MS)
+      soughtAt = performance.now()
+      seekEndsAt = soughtAt + (player.picture ? SEEK_PATIENCE_MS : OPEN_PATIENCE_MS)
       watch()
     },
     play () {
@@ -83,11 +83,12 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
     // It has no playback rate, so any other speed is stepped through by seeks.
     cue: (cue) => steering.cue(heldWithin(source, cue.rate === 1 ? cue : { ...cue, rate: 0 })),
     release () {
-      isReleased = true
-      transport.pause()
+      cancelAnimationFrame(request)
+      video.pause()
       retirePicture()
-      player.picture = null
-      watch()
+      // A seek calls back into the video when it ends, so the video has to outlive it.
+      const waitMs = (seekEndsAt ?? soughtAt + SEEK_GRACE_MS) - performance.now()
+      return waitMs > 0 ? new Promise((resolve) => setTimeout(resolve, waitMs)).then(() => video.dispose()) : video.dispose()
     }
   }
   return player

@@ -20,7 +20,7 @@ export const ACTIVE_AT = 'coalesce(latest.created_at, seat.joined_at)'
 export const unreadCount = sql`(select count(*)::int from (
   select from messages message
   where ${seatSeesMessage} and message.position > seat.read_position and message.sender_id <> seat.user_id
-  order by message.position limit 1000) unread)`
+  limit 1000) unread)`
 
 export const chatColumns = (viewer) => sql`
   chat.id, chat.type, chat.sealed_name, latest.id as latest_id, ${raw(ACTIVE_AT)} as active_at, ${unreadCount} as unread_count,

@@ -9,11 +9,13 @@ export default operation({
   route: 'GET /rooms/:id/members',
   params: idParams('id'),
   query: peoplePageQuery.extend({ status: z.enum(['active', 'requested', 'invited']).default('active') }),
-  async run ({ db, userId, params, query }) {
+  async run ({ db, userId, params, query: { status, cursor = '' } }) {
     await assertEnters(db, userId, params.id)
+    // `offset 0` makes the rule wait for the sort, so that it is asked of one page and not of the whole room.
     return readPeoplePage(db, sql`
-      select ${CARD_COLUMNS}, seat.*, ${canManageSeat(userId)} as can_manage
-      from room_members seat join users person on person.id = seat.user_id
-      where seat.room_id = ${params.id} and seat.status = ${query.status} and ${canSeeSeat(userId)}`, query.cursor)
+      select seat.*, ${canManageSeat(userId)} as can_manage from (
+        select ${CARD_COLUMNS}, room_members.* from room_members join users person on person.id = user_id
+        where room_id = ${params.id} and status = ${status} and person.handle > ${cursor} order by person.handle offset 0) seat
+      where (select ${canSeeSeat(userId)})`, cursor)
   }
 })

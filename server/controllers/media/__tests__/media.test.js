@@ -10,7 +10,9 @@ import { download, upload } from '../../../../dev/apiClient.js'
 import { eventually } from '../../../../test/helpers/eventually.js'
 import { startTestServer } from '../../../../test/helpers/server.js'
 
-const server = await startTestServer()
+const APP_ORIGIN = 'http://localhost:8081'
+
+const server = await startTestServer({ settings: { appOrigins: [APP_ORIGIN] } })
 after(server.stop)
 const owner = await server.member()
 
@@ -116,6 +118,14 @@ test('anyone may ask what the tus server supports', async () => {
     ['1.0.0', 'creation,creation-with-upload', String(200 * MB)])
 })
 
+test('a browser’s preflight for an upload passes for the app’s origin alone', async () => {
+  async function allowedOrigin (Origin) {
+    const { headers } = await fetch(`${server.url}/media`, { method: 'OPTIONS', headers: { Origin, 'Access-Control-Request-Method': 'POST' } })
+    return headers.get('access-control-allow-origin')
+  }
+  assert.deepEqual([await allowedOrigin(APP_ORIGIN), await allowedOrigin('http://localhost:9')], [APP_ORIGIN, null])
+})
+
 test('a stock tus client may send bytes with the creation, but must know the size', async () => {
   const bytes = randomBytes(200_000)
   assert.ok(bytes.equals(await download(owner, await upload(owner, bytes, { uploadDataDuringCreation: true, chunkSize: 150_000 }))))
@@ -123,7 +133,7 @@ test('a stock tus client may send bytes with the creation, but must know the siz
   assert.equal(originalResponse.getStatus(), 400)
 })
 
-test('a part that breaks off keeps the bytes that arrived', async () => {
+test('a part that breaks off can be resumed at once', async () => {
   const bytes = randomBytes(12 * MB)
   const { key } = (await begin(bytes.length)).data
   const headers = { ...partHeaders(0), Authorization: `Bearer ${owner.token}`, 'Content-Length': bytes.length }

@@ -93,3 +93,12 @@ test('someone who left or was removed can still delete their own media, and lear
   assert.deepEqual(await listIds(owner, `/rooms/${room.id}/media`), [kept.id])
   assert.equal(await statusOf(owner.get(`/media/${left.mediaKey}`)), 404)
 })
+
+test('members are listed by handle across pages, without anyone blocked, and not to visitors', async () => {
+  const [viewer, blocked, ...others] = await Promise.all(Array.from({ length: 28 }, () => server.member()))
+  const room = await makeRoom(owner, { ...OPEN, members: [viewer, blocked, ...others] })
+  await ok(viewer.put(`/blocks/${blocked.id}`))
+  const handlesOf = (people) => people.map((person) => person.handle)
+  assert.deepEqual(handlesOf(await listAll(viewer, `/rooms/${room.id}/members`)), handlesOf([owner, viewer, ...others]).sort())
+  assert.deepEqual(await listAll(visitor, `/rooms/${room.id}/members`), [])
+})

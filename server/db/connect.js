@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto'
 import pg from 'pg'
 
+const DEADLOCK = '40P01'
+
 const camelCase = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase())
 
 function queriesOn (client) {
@@ -20,7 +22,7 @@ export function connect (databaseUrl, log) {
   pool.on('error', reportLoss)
   pool.on('connect', (client) => client.on('error', reportLoss))
 
-  async function transaction (work) {
+  async function attempt (work) {
     const client = await pool.connect()
     try {
       await client.query('begin')
@@ -33,6 +35,12 @@ export function connect (databaseUrl, log) {
       throw error
     }
   }
+
+  // PostgreSQL ends a deadlock by undoing one side, which can then simply go second.
+  const transaction = (work) => attempt(work).catch((error) => {
+    if (error.code !== DEADLOCK) throw error
+    return attempt(work)
+  })
 
   return { ...queriesOn(pool), transaction, pool, close: () => pool.end() }
 }

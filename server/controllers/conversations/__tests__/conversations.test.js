@@ -183,3 +183,21 @@ test('a chat’s unread count stops at 1,000, so a long absence costs no more to
     select gen_random_uuid(), ${chat.id}, turn, ${ben.id}, turn, '' from generate_series(1, 1200) turn`)
   assert.deepEqual(await ok(ana.get('/conversations/unread')), { count: 1000 })
 })
+
+test('an admin can leave just as the next in line deletes their account', async () => {
+  const [ana, ben] = await trio()
+  const chat = await makeGroup(ana, [ben])
+  const waiters = (count) => eventually(() => server.db.row(sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock' having count(*) = ${count}`))
+  // Holding the chat lines the two up so that each needs a row that the other has locked.
+  const calls = await server.db.transaction(async (tx) => {
+    await tx.rows(sql`select from conversations where id = ${chat.id} for update`)
+    const leaving = ana.delete(seatOf(chat, ana))
+    await waiters(1)
+    const deleting = ben.delete('/me')
+    await waiters(2)
+    return [leaving, deleting]
+  })
+  assert.deepEqual(await Promise.all(calls.map(statusOf)), [204, 204])
+  assert.equal(await server.db.row(sql`select from conversations where id = ${chat.id}`), undefined)
+})

@@ -35,7 +35,8 @@ export const readPhrase = () => readSecret('phrase')
 /** Ends the session by `tellServer`, then erases all that this device holds for the member. */
 export async function leaveDevice (tellServer) {
   const { userId } = store.get(sessionAtom)
-  await tellServer()
+  // If an earlier try's answer was lost, the session has already ended.
+  await tellServer().catch((error) => { if (error.status !== 401) throw error })
   store.set(sessionAtom, null)
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${userId}/`))
   await Promise.all([removeFolder(userId), ...keys.map((key) => AsyncStorage.removeItem(key))])

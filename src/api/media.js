@@ -1,6 +1,7 @@
 import { assertWithin, UPLOAD_LIMITS, MB } from '@sotto/core/limits'
 import { encode } from 'js-base64'
-import { fileSize, keepFile, readPart, removeFile } from '../device/files'
+import { fileSize, keepFile, readPart, removeFolder } from '../device/files'
+import { sessionAtom, store } from '../state'
 import { newId } from '../utils/newId'
 import { apiUrl, authHeaders, http } from './client'
 
@@ -58,9 +59,17 @@ export async function uploadFile ({ path, kind, name, key, onKey, onProgress, ..
 
 export const discardUpload = (key) => http.delete(`/media/${key}`)
 
-/** Uploads what a picker gave while the user waits, keeping nothing. */
-export async function uploadPicked (picked, options) {
-  const path = `staging/${newId()}`
-  await keepFile(path, picked)
-  return uploadFile({ path, ...options }).finally(() => removeFile(path))
+/** Where to keep a picked file in a folder. The phone's video tools go by its extension. */
+export const pickedPath = (folder, name) => `${folder}/file${name?.match(/\.\w{1,5}$/) ?? ''}`
+
+/** Uploads what a picker gave while the user waits, keeping nothing. `prepare(path, folder)` gives the file to send in its place. */
+export async function uploadPicked (picked, { prepare = (path) => path, ...options }) {
+  const folder = `${store.get(sessionAtom).userId}/staging/${newId()}`
+  const path = pickedPath(folder, picked.fileName)
+  try {
+    await keepFile(path, picked)
+    return await uploadFile({ path: await prepare(path, folder), ...options })
+  } finally {
+    await removeFolder(folder)
+  }
 }

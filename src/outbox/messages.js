@@ -2,7 +2,7 @@ import { UPLOAD_KINDS } from '@sotto/core/chat'
 import { assertWithin, Refusal, UPLOAD_LIMITS } from '@sotto/core/limits'
 import { atom } from 'jotai'
 import { cacheMessage } from '../api/chatCache'
-import { uploadFile } from '../api/media'
+import { pickedPath, uploadFile } from '../api/media'
 import { ask } from '../api/realtime'
 import { compressVideo } from '../device/compressVideo'
 import { fileSize, keepFile } from '../device/files'
@@ -67,7 +67,7 @@ export const sendText = (conversationId, text) => messageOutbox.add({ id: newId(
 export async function sendAttachment (conversationId, picked, attachment) {
   if (attachment.type !== 'video') assertWithin(UPLOAD_LIMITS[UPLOAD_KINDS[attachment.type]], attachment.sizeBytes)
   const id = newId()
-  const path = `${messageOutbox.folderOf(id)}/file${attachment.name.match(/\.\w{1,5}$/) ?? ''}`
+  const path = pickedPath(messageOutbox.folderOf(id), attachment.name)
   await keepFile(path, picked)
   await messageOutbox.add({ id, conversationId, attachment, path })
 }

@@ -4,6 +4,8 @@ const SAME_MS = 0.51
 // A shorter step forward is decoded through without asking whether a keyframe lies nearer.
 const SHORT_STEP_SEC = 0.3
 
+const CLOSING_MS = 20
+
 /** Reads a video's frames with WebCodecs. Going forward keeps one decoder running; only a jump starts it again. */
 export async function openFrameReader (uri) {
   const { ALL_FORMATS, BlobSource, EncodedPacketSink, Input, VideoSampleSink } = await import('mediabunny')
@@ -58,6 +60,8 @@ export async function openFrameReader (uri) {
     close () {
       stop()
       input.dispose()
+      // mediabunny closes the decoder a moment later, and doesn't say when.
+      return new Promise((resolve) => setTimeout(resolve, CLOSING_MS))
     }
   }
 }

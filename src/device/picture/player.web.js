@@ -1,8 +1,6 @@
 import { Skia } from '@shopify/react-native-skia'
 import { openFrameReader } from './frameReader.web'
 
-const CLOSING_MS = 20
-
 /** The browser's player has no clock of its own to drift: it decodes ahead, and each cue picks the exact frame. */
 export async function openPlayer (uri, { onChange, onError, retire }) {
   const reader = await openFrameReader(uri)
@@ -52,10 +50,8 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
     },
     release () {
       isReleased = true
-      reader.close()
       retirePicture()
-      // mediabunny closes the decoder a moment later, and doesn't say when.
-      return new Promise((resolve) => setTimeout(resolve, CLOSING_MS))
+      return reader.close()
     }
   }
   return player

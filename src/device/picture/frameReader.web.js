@@ -35,13 +35,16 @@ export async function openFrameReader (uri) {
     return current
   }
 
-  async function restartAt (sec) {
+  async function decodeFrom (fromSec, sec) {
     await stop()
-    samples = new VideoSampleSink(track).samples(sec)
+    samples = new VideoSampleSink(track).samples(fromSec)
     await step()
     await step()
     return advanceTo(sec)
   }
+
+  // Some files list keyframes that a decoder can't start from.
+  const restartAt = async (sec) => await decodeFrom(sec, sec).catch(() => null) ?? decodeFrom(firstSec, sec)
 
   async function isOnTheWay (sec) {
     if (!current || sec < current.timestamp) return false

@@ -20,7 +20,8 @@ function rotationOf ({ swaps, mirrorsX, mirrorsY }) {
 
 // A track whose edit list hides footage is never copied: the copy would still hold that footage.
 const playsAsItIs = (video) => video.tag === 'avc1' && PLAYABLE_PROFILES.includes(video.profile) && !isWideColor(video) &&
-  video.hasSquarePixels && Math.max(video.width, video.height) <= PLAYABLE_SIDE && rotationOf(video.turn) !== undefined && !video.hiddenSec
+  video.hasSquarePixels && Math.max(video.width, video.height) <= PLAYABLE_SIDE &&
+  rotationOf(video.turn) !== undefined && !video.hiddenSec
 
 const soundsAsItIs = (audio) => audio.tag === 'mp4a' && audio.profile === 'LC' && audio.channels <= 2 && audio.hiddenSec < AAC_PRIMING_SEC
 
@@ -44,7 +45,8 @@ async function trackFrom (args, firstSec) {
 
 function cleanSound (audio, { startSec, lengthSec }, timing = []) {
   if (soundsAsItIs(audio)) return trackFrom([...trackArgs(audio), '-c', 'copy'], audio.firstPacketSec - startSec)
-  return trackFrom([...trackArgs(audio), '-af', [...timing, ...conformSound(audio, startSec, lengthSec)].join(), ...AAC], AAC_FIRST_PACKET_SEC)
+  const filters = [...timing, ...conformSound(audio, startSec, lengthSec)].join()
+  return trackFrom([...trackArgs(audio), '-af', filters, ...AAC], AAC_FIRST_PACKET_SEC)
 }
 
 async function cleanPicture (video) {
@@ -56,7 +58,8 @@ async function cleanPicture (video) {
 }
 
 async function firstFrame (video) {
-  const { bytes } = await ffmpeg([...trackArgs(video), '-vf', `${pictureFilters(video)},${AS_RGB}`, '-frames:v', 1, '-f', 'rawvideo', 'pipe:1'])
+  const filters = `${pictureFilters(video)},${AS_RGB}`
+  const { bytes } = await ffmpeg([...trackArgs(video), '-vf', filters, '-frames:v', 1, '-f', 'rawvideo', 'pipe:1'])
   if (!bytes.length) throw new Refusal(UNREADABLE)
   return thumbnailJpeg({ input: bytes, raw: { ...reducedSize(video), channels: 3 } })
 }

@@ -58,7 +58,8 @@ export const pixelsOf = async (image) => {
   return { input: data, raw: { width, height, channels } }
 }
 
-const storableJpeg = async (image, quality) => ({ bytes: await image.jpeg({ quality }).toBuffer(), kind: 'image', contentType: 'image/jpeg' })
+const storableJpeg = async (image, quality) =>
+  ({ bytes: await image.jpeg({ quality }).toBuffer(), kind: 'image', contentType: 'image/jpeg' })
 
 export const photoJpeg = (pixels) => storableJpeg(imageOf(pixels), 88)
 

@@ -8,12 +8,11 @@ export const NO_PICTURE = 'This file has no picture'
 export const NO_SOUND = 'This file has no sound'
 
 const CUT_SHORT = 'This file is incomplete: its end is missing'
-const ENDS_EARLY = /partial file|File ended prematurely/
 const FORGIVEN_SEC = 0.1
 
 const FIELDS = [
-  'stream=index,codec_type,codec_name,codec_tag_string,profile,time_base,start_time,sample_fmt,channels,width,height,sample_aspect_ratio,' +
-    'pix_fmt,color_range,color_space,color_transfer,color_primaries',
+  'stream=index,codec_type,codec_name,codec_tag_string,profile,time_base,start_time,sample_fmt,channels,' +
+    'width,height,sample_aspect_ratio,pix_fmt,color_range,color_space,color_transfer,color_primaries',
   'stream_disposition=attached_pic',
   'stream_side_data=displaymatrix',
   'format=duration',
@@ -66,6 +65,9 @@ function turnOf (stream) {
   return { swaps, mirrorsX: (swaps ? c : a) < 0, mirrorsY: (swaps ? b : d) < 0 }
 }
 
+const colorOf = (stream) =>
+  ({ range: stream.color_range, matrix: stream.color_space, transfer: stream.color_transfer, primaries: stream.color_primaries })
+
 async function videoOf (track, gateway) {
   const { stream } = track
   assertWithin(MEDIA_LIMITS.videoSide, Math.max(stream.width, stream.height))
@@ -74,7 +76,7 @@ async function videoOf (track, gateway) {
   const stretch = ratioOf(stream.sample_aspect_ratio)
   const sides = [Math.max(1, Math.round(stream.width * stretch)), stream.height]
   const [width, height] = turn.swaps ? sides.reverse() : sides
-  const color = { range: stream.color_range, matrix: stream.color_space, transfer: stream.color_transfer, primaries: stream.color_primaries }
+  const color = colorOf(stream)
   return {
     ...describe(track, track.shown[0].sec),
     width,
@@ -95,13 +97,15 @@ export function refuseUnreadable (error) {
 }
 
 async function readTracks (url, signal) {
-  const { bytes, log } = await ffprobe(['-of', 'json=c=1', '-show_entries', FIELDS, ...inputArgs(url)], { signal }).catch(refuseUnreadable)
+  const args = ['-of', 'json=c=1', '-show_entries', FIELDS, ...inputArgs(url)]
+  const { bytes, log } = await ffprobe(args, { signal }).catch(refuseUnreadable)
   const { format, streams = [], packets = [] } = JSON.parse(bytes)
   const tracks = streams.filter((stream) => stream.codec_name && !stream.disposition.attached_pic)
     .map((stream) => trackOf(stream, packets))
     .filter((track) => track.shown.length)
-  // A browser's recording may stop mid-packet too, but its header promises no length.
-  if (ENDS_EARLY.test(log) && tracks.every((track) => endOf(track) < format.duration - FORGIVEN_SEC)) throw new Refusal(CUT_SHORT)
+  // A browser's WebM may stop mid-packet too, but its header promises no length.
+  const breaksPromise = log.includes('File ended prematurely') && tracks.every((track) => endOf(track) < format.duration - FORGIVEN_SEC)
+  if (breaksPromise || log.includes('partial file')) throw new Refusal(CUT_SHORT)
   return tracks
 }
 

@@ -71,4 +71,5 @@ const passingFor = (format) => `mergeplanes=map1p=1:map2p=2:format=${format}`
 const escaped = (text) => text.replace(/[\\':[\],;\s]/g, '\\$&')
 
 /** Filters that look a yuv444p16le picture up in a table. A graph is unescaped twice: as a whole, then each filter's options. */
-export const toneMapFilters = (tablePath) => [passingFor('gbrp16le'), `lut3d=file=${escaped(escaped(tablePath))}`, passingFor('yuv444p16le')]
+export const toneMapFilters = (tablePath) =>
+  [passingFor('gbrp16le'), `lut3d=file=${escaped(escaped(tablePath))}`, passingFor('yuv444p16le')]

@@ -65,8 +65,8 @@ async function stillOf (id, media, job) {
   const { image } = media.get(id)
   const sizeOf = (part) => media.get(sourceIdOf(part)).video ?? media.get(sourceIdOf(part)).image
   const panes = job.edit.clips.flatMap((clip) => panesOf(clip, sizeOf, FRAME)).filter(({ part }) => sourceIdOf(part) === id)
-  const needed = (side) => Math.max(2, Math.min(image[side], Math.max(...panes.map(({ box, crop }) => Math.round(box[side] / crop[side])))))
-  const pixels = await image.pixelsAt({ width: needed('width'), height: needed('height') })
+  const needed = (side) => Math.min(image[side], Math.max(...panes.map(({ box, crop }) => Math.round(box[side] / crop[side]))))
+  const pixels = await image.pixelsAt({ width: Math.max(2, needed('width')), height: Math.max(2, needed('height')) })
   return { ...await shareStill(pixels, job), width: image.width, height: image.height, hasAlpha: image.hasAlpha }
 }
 

@@ -23,10 +23,12 @@ function visibleRun (center, length, room) {
 }
 
 /** The part of a text or sticker that is inside the frame, with its `left` and `top`. */
-export const overlayPixels = (overlay, frame, { edit, sources }) => blaming({ role: 'overlay', index: edit.overlays.indexOf(overlay) }, async () => {
-  const image = await openSource(sources, overlay.imageKey)
-  const across = visibleRun(overlay.x, image.width, frame.width)
-  const down = visibleRun(overlay.y, image.height, frame.height)
-  const pixels = await image.pixelsIn({ left: across.from, top: down.from, width: across.length, height: down.length })
-  return { ...pixels, left: across.at, top: down.at }
-})
+export function overlayPixels (overlay, frame, { edit, sources }) {
+  return blaming({ role: 'overlay', index: edit.overlays.indexOf(overlay) }, async () => {
+    const image = await openSource(sources, overlay.imageKey)
+    const across = visibleRun(overlay.x, image.width, frame.width)
+    const down = visibleRun(overlay.y, image.height, frame.height)
+    const pixels = await image.pixelsIn({ left: across.from, top: down.from, width: across.length, height: down.length })
+    return { ...pixels, left: across.at, top: down.at }
+  })
+}

@@ -5,15 +5,20 @@ import { openMedia } from './assets.js'
 import { renderPicture } from './picture/index.js'
 import { renderSound } from './sound/index.js'
 
+// A mix longer than this takes as much memory as an encoder, so the picture waits until it is done.
+const LONG_MIX_MS = 60_000
+
 export async function renderVibe (job) {
+  const durationMs = durationOf(job.edit.clips)
   const media = await openMedia(job)
   const audio = renderSound(media, job)
-  const drawing = renderPicture(media, job)
+  const draw = () => renderPicture(media, job)
+  const drawing = durationMs > LONG_MIX_MS ? audio.then(draw) : draw()
   const [{ thumbnail }, bytes] = await Promise.all([drawing, drawing.then(({ video }) => writeMp4({ video, audio })), audio])
   return {
     picture: { bytes, kind: 'video', contentType: 'video/mp4' },
     thumbnail,
-    durationSec: durationOf(job.edit.clips) / 1000,
+    durationSec: durationMs / 1000,
     ...FRAME
   }
 }

@@ -34,7 +34,8 @@ export async function decodePicture (bytes, { width = 54, height = 96 } = {}) {
   const scale = `scale=${width}:${height}:in_color_matrix=bt709:flags=area+accurate_rnd+full_chroma_int,format=rgb24`
   const { stdout } = await decode(bytes, ['-map', '0:v:0', '-vf', scale, '-fps_mode', 'passthrough', '-f', 'rawvideo'])
   const size = 3 * width * height
-  const frames = Array.from({ length: stdout.length / size }, (_, index) => pictureOf(stdout.subarray(index * size, (index + 1) * size), width, height))
+  const frames = Array.from({ length: stdout.length / size },
+    (_, index) => pictureOf(stdout.subarray(index * size, (index + 1) * size), width, height))
   const frameAt = (ms) => frames[frameShownAt(ms)]
   return { frames, frameAt, colorAt: (ms, x, y) => frameAt(ms).colorAt(x, y) }
 }
@@ -78,7 +79,8 @@ function channelOf (samples) {
  */
 export async function decodeSound (bytes) {
   const { stdout } = await decode(bytes, ['-map', '0:a:0', '-ac', 2, '-ar', SAMPLE_RATE, '-f', 'f32le'])
-  const [left, right] = [0, 4].map((offset) => channelOf(new Float32Array(stdout.length / 8).map((_, index) => stdout.readFloatLE(8 * index + offset))))
+  const [left, right] = [0, 4].map((offset) =>
+    channelOf(new Float32Array(stdout.length / 8).map((_, index) => stdout.readFloatLE(8 * index + offset))))
   return { ...left, right }
 }
 

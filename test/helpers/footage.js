@@ -66,7 +66,8 @@ export function makePhoto ({ color = 'blue', width = 300, height = 400, format =
 export function realFiles () {
   const folder = process.env.SOTTO_MEDIA_DIR
   if (!folder || !existsSync(path.join(folder, 'manifest.json'))) return []
-  return JSON.parse(readFileSync(path.join(folder, 'manifest.json'))).map((entry) => ({ ...entry, path: path.resolve(folder, entry.file) }))
+  return JSON.parse(readFileSync(path.join(folder, 'manifest.json')))
+    .map((entry) => ({ ...entry, path: path.resolve(folder, entry.file) }))
 }
 
 /** An MP4 whose first track is shown through a display matrix: `[0, 1, -1, 0]` turns it a quarter clockwise. */

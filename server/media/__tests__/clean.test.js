@@ -73,7 +73,8 @@ test('a voice message becomes AAC of its true length', async () => {
 
 test('bad input gets a plain sentence', async () => {
   const text = Buffer.from('Not media')
-  await assert.rejects(cleaned('voice', makeTone({ seconds: 302, rate: 8000 })), { status: 413, message: 'Voice messages can last up to 5 minutes' })
+  const tooLong = makeTone({ seconds: 302, rate: 8000 })
+  await assert.rejects(cleaned('voice', tooLong), { status: 413, message: 'Voice messages can last up to 5 minutes' })
   await assert.rejects(cleaned('voice', makeClip()), { status: 400, message: 'This file has no sound' })
   await assert.rejects(cleaned('video', makeTone()), { status: 400, message: 'This file has no picture' })
   for (const as of ['avatar', 'photo', 'video', 'voice']) await assert.rejects(cleaned(as, text), { status: 400, message: /damaged/ })

@@ -42,7 +42,8 @@ export function differencesFromScene (project, sizes, frames) {
   const edit = vibeEditSchema.parse(project)
   return frames.map(({ data, width, height }, frame) => {
     const paint = scenePainter(edit, frame, sizes)
-    const painted = Array.from({ length: width * height }, (_, at) => paint((at % width + 0.5) / width, (Math.floor(at / width) + 0.5) / height))
+    const painted = Array.from({ length: width * height },
+      (_, at) => paint((at % width + 0.5) / width, (Math.floor(at / width) + 0.5) / height))
     return sum(painted.flat().map((level, at) => Math.abs(level - data[at]))) / data.length
   })
 }

@@ -14,7 +14,8 @@ import { audio, author, clipOf, failed, image, published, server, video } from '
 const good = await makeClip()
 const TEXT = Buffer.from('This is not a video.\n'.repeat(200))
 
-const busy = (extension, args = []) => generate(extension, [...lavfi('testsrc2=s=320x240:d=3'), '-c:v', 'libx264', '-preset', 'ultrafast', ...args])
+const busy = (extension, args = []) =>
+  generate(extension, [...lavfi('testsrc2=s=320x240:d=3'), '-c:v', 'libx264', '-preset', 'ultrafast', ...args])
 const firstHalf = async (making) => (await making).subarray(0, (await making).length / 2)
 
 async function pngClaiming (width, height) {
@@ -68,7 +69,8 @@ test('a playlist named .mp4 is not followed', async (t) => {
   await once(host.listen(0, '127.0.0.1'), 'listening')
   t.after(() => host.close())
   const url = `http://127.0.0.1:${host.address().port}/clip.mp4`
-  for (const playlist of [`#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${url}\n#EXT-X-ENDLIST\n`, `ffconcat version 1.0\nfile '${url}'\n`]) {
+  const hls = `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${url}\n#EXT-X-ENDLIST\n`
+  for (const playlist of [hls, `ffconcat version 1.0\nfile '${url}'\n`]) {
     assert.match((await failed({ clips: [clipOf(await video(Buffer.from(playlist)))] })).failure, /^Clip 1 .* isn’t a video/)
   }
   assert.deepEqual(requests, [])

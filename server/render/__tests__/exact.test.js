@@ -11,6 +11,8 @@ import { assertNear, clipOf, published, video } from './_studio.js'
 
 const SECRETS = ['-metadata', 'location=+48.8584+002.2945/', '-metadata', 'model=Telltale 9', '-metadata:s', 'handler_name=Telltale']
 
+const lastBeforeGap = (frame) => frame - Math.max(0, frame % 30 - 19)
+
 const SOURCES = [
   { fps: 24, args: ['-g', 24, ...SECRETS], extension: 'mov' },
   { fps: 25, args: ['-g', 10, '-movflags', 'frag_keyframe+delay_moov'], rate: 44_100 },
@@ -19,7 +21,7 @@ const SOURCES = [
   { fps: 50, args: ['-c:v', 'libvpx', '-deadline', 'realtime', '-g', 40, '-live', 1], extension: 'webm' },
   { fps: 60, args: ['-g', 45], lateSec: 0.9 },
   { fps: 240, args: ['-g', 100] },
-  { fps: 60, args: ['-vf', 'select=lt(mod(n\\,30)\\,20)', '-fps_mode', 'vfr', '-g', 25], lastKept: (frame) => frame - Math.max(0, frame % 30 - 19) },
+  { fps: 60, args: ['-vf', 'select=lt(mod(n\\,30)\\,20)', '-fps_mode', 'vfr', '-g', 25], lastKept: lastBeforeGap },
   { fps: 30, args: ['-g', 22, '-sc_threshold', 0], hiddenSec: 1 }
 ]
 
@@ -46,7 +48,8 @@ function numberDue ({ clip, index, startFrame }, frame) {
   const sourceMs = Math.min(clip.inMs + (frame - startFrame) * FRAME_MS * clip.speed + 0.5, clip.outMs - 0.51)
   return lastKept(Math.floor((sourceMs / 1000 + hiddenSec) * fps))
 }
-const numbersDue = slots.flatMap((slot) => Array.from({ length: slot.endFrame - slot.startFrame }, (_, step) => numberDue(slot, slot.startFrame + step)))
+const numbersDue = slots.flatMap((slot) =>
+  Array.from({ length: slot.endFrame - slot.startFrame }, (_, step) => numberDue(slot, slot.startFrame + step)))
 
 const vibe = await published({ clips, coverMs })
 const shown = (await decodePicture(vibe.bytes)).frames.map((frame) => numberOn(frame))

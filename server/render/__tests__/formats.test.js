@@ -69,13 +69,15 @@ test('any kind of picture comes out upright and in its own colours', async (t) =
 test('a turned clip is cropped at its focus', async () => {
   const wide = await encode('transpose=cclock,format=yuv420p', ['-movflags', '+faststart'], { width: 256, height: 72 })
   const mediaKey = await video(withMatrix(wide, [0, 1, -1, 0]))
-  const { colorAt } = await decodePicture((await published({ clips: [0, 1].map((focus) => clipOf(mediaKey, 100, { fit: 'cover', focus })) })).bytes)
+  const clips = [0, 1].map((focus) => clipOf(mediaKey, 100, { fit: 'cover', focus }))
+  const { colorAt } = await decodePicture((await published({ clips })).bytes)
   const seen = [[0, 0.25], [100, 0.25], [0, 0.75], [100, 0.75]].map(([ms, y]) => colorAt(ms, 0.5, y))
   seen.forEach((color, quarter) => assertColor(color, QUARTERS[quarter]))
 })
 
 test('a recording that changes size part-way keeps its framing and its overlay', async () => {
-  const halves = await Promise.all([320, 96].map((side) => encode('format=yuv420p', ['-bf', 0], { extension: 'h264', width: side, height: side })))
+  const square = (side) => encode('format=yuv420p', ['-bf', 0], { extension: 'h264', width: side, height: side })
+  const halves = await Promise.all([320, 96].map(square))
   const mediaKey = await video(generateFrom(Buffer.concat(halves), 'mp4', (file) => ['-f', 'h264', '-r', 30, '-i', file, '-c', 'copy']))
   const overlays = [{ type: 'sticker', imageKey: await image(makePhoto({ color: 'magenta', format: 'png' })) }]
   const { frames } = await decodePicture((await published({ clips: [clipOf(mediaKey, 200, { fit: 'cover' })], overlays })).bytes)
@@ -108,7 +110,8 @@ test('HLG and PQ become SDR with natural colour, and highlights stay brighter th
 
 const TONE = lavfi('aevalsrc=0.1*sin(2*PI*500*t):s=48000:d=0.3')
 
-const withCoverArt = async () => generateFrom(await makePhoto(), 'mp3', (cover) => [...TONE, '-i', cover, '-map', 0, '-map', 1, '-c:v', 'copy'])
+const withCoverArt = async () =>
+  generateFrom(await makePhoto(), 'mp3', (cover) => [...TONE, '-i', cover, '-map', 0, '-map', 1, '-c:v', 'copy'])
 
 async function behindAnUndecodableTrack () {
   const bytes = await generate('mov', [...lavfi('anullsrc=d=0.3'), ...TONE, '-map', 0, '-map', 1, '-c:a:0', 'alac', '-c:a:1', 'aac'])
@@ -126,8 +129,10 @@ const SOUNDS = {
 }
 
 test('any kind of sound plays at its place and level', async (t) => {
-  const voiceovers = await Promise.all(Object.values(SOUNDS).map(async (make, index) => ({ mediaKey: await audio(make()), atMs: 50 + index * 400 })))
-  const sound = await decodeSound((await published({ clips: [clipOf(await image(makePhoto()), voiceovers.length * 400)], voiceovers })).bytes)
+  const takeOf = async (make, index) => ({ mediaKey: await audio(make()), atMs: 50 + index * 400 })
+  const voiceovers = await Promise.all(Object.values(SOUNDS).map(takeOf))
+  const clips = [clipOf(await image(makePhoto()), voiceovers.length * 400)]
+  const sound = await decodeSound((await published({ clips, voiceovers })).bytes)
   for (const [index, name] of Object.keys(SOUNDS).entries()) {
     await t.test(name, () => {
       const { atMs } = voiceovers[index]
@@ -146,7 +151,8 @@ test('an AMR recording can be a take', async () => {
 })
 
 test('the sound of a video can be the music', async () => {
-  const { bytes } = await published({ clips: [clipOf(await video(makeClip()), 300)], musicKey: await video(makeClip({ color: 'blue', hz: 700 })) })
+  const musicKey = await video(makeClip({ color: 'blue', hz: 700 }))
+  const { bytes } = await published({ clips: [clipOf(await video(makeClip()), 300)], musicKey })
   assertColor((await decodePicture(bytes)).colorAt(0), 'red')
   assert.ok((await decodeSound(bytes)).toneDb(700) > -35)
 })

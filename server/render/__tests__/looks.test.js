@@ -28,7 +28,8 @@ async function assertDrawsItsScenes (projectFor, size) {
   const project = { background: ON_CYAN, ...projectFor({ tall, wide, photo }) }
   const { frames } = await decodePicture((await published(project)).bytes, size)
   const sizes = { [tall]: TALL, [wide]: WIDE, [photo]: { width: 400, height: 400 } }
-  differencesFromScene(project, sizes, frames).forEach((difference, frame) => assertNear(difference, 0, 3, `The difference in frame ${frame}`))
+  differencesFromScene(project, sizes, frames)
+    .forEach((difference, frame) => assertNear(difference, 0, 3, `The difference in frame ${frame}`))
 }
 
 test('every transition draws its scenes', () => assertDrawsItsScenes((keys) => ({
@@ -84,7 +85,8 @@ test('an overlay shows at its own size, place and time, even past the frame’s 
     await sticker(3000, 200, { x: 1, y: 1 }),
     await sticker(1, 1, { x: 0, y: 0 })
   ]
-  const { frames } = await decodePicture((await published({ clips: [clipOf(await video(makeClip({ color: 'green' })), 267)], overlays })).bytes, FRAME)
+  const clips = [clipOf(await video(makeClip({ color: 'green' })), 267)]
+  const { frames } = await decodePicture((await published({ clips, overlays })).bytes, FRAME)
   const shows = (frame, x, y) => colorName(frame.colorAt(x / FRAME.width, y / FRAME.height)) === 'magenta'
   assert.deepEqual(frames.map((frame) => Number(shows(frame, 270, 480))), [0, 0, 0, 1, 1, 1, 0, 0])
   assert.deepEqual([116, 123, 417, 424].map((x) => shows(frames[3], x, 480)), [false, true, true, false])
@@ -103,7 +105,8 @@ test('an image background covers the frame, and shows through transparency', asy
 
 test('a photo post keeps its shape, takes the looks and loses its metadata', async () => {
   const photo = sharp(await makePhoto({ width: 3001, height: 1500 })).withExif({ IFD0: { Model: 'Telltale' } }).toBuffer()
-  const post = await published({ clips: [{ mediaKey: await image(photo) }], filter: 'sepia', overlays: [await sticker(256, 128, { x: 0.1, y: 1 })] }, 'photo')
+  const overlays = [await sticker(256, 128, { x: 0.1, y: 1 })]
+  const post = await published({ clips: [{ mediaKey: await image(photo) }], filter: 'sepia', overlays }, 'photo')
   const { width, height, colorAt } = await decodeImage(post.bytes)
   assert.deepEqual([width, height, post.durationSec], [2560, 1280, null])
   assertColor(colorAt(), graded(COLORS.blue, FILTERS.sepia.grade))

@@ -71,11 +71,13 @@ for (const file of files.filter(({ kind }) => kind === 'image')) {
 
     const key = await uploaded(file)
     const sliver = await image(makePhoto({ width: 1080, height: 2 }))
-    const { bytes } = await published({ clips: [clipOf(key, 100, { fit: 'cover' }), clipOf(sliver)], background: { type: 'image', value: key } })
+    const clips = [clipOf(key, 100, { fit: 'cover' }), clipOf(sliver)]
+    const { bytes } = await published({ clips, background: { type: 'image', value: key } })
     const shrunk = (picture) => picture.resize({ ...SMALL, fastShrinkOnLoad: false }).raw().toBuffer()
     const due = await shrunk(sharp(await sharp(photo.bytes).resize(FRAME).toBuffer()))
     for (const { data } of (await decodePicture(bytes, FRAME)).frames) {
-      assertNear(meanDifference(await shrunk(sharp(data, { raw: { ...FRAME, channels: 3 } })), due), 0, 3, 'Its difference from the photo')
+      const seen = await shrunk(sharp(data, { raw: { ...FRAME, channels: 3 } }))
+      assertNear(meanDifference(seen, due), 0, 3, 'Its difference from the photo')
     }
   })
 }
@@ -84,7 +86,8 @@ for (const file of files.filter(({ hasAudio }) => hasAudio)) {
   test(`${file.file} works as music and a take`, async () => {
     const key = await uploaded(file)
     const inMs = Math.round(file.durationSec * 400)
-    const { bytes } = await published({ clips: [clipOf(await image(makePhoto()), 200)], musicKey: key, voiceovers: [{ mediaKey: key, inMs }] })
+    const clips = [clipOf(await image(makePhoto()), 200)]
+    const { bytes } = await published({ clips, musicKey: key, voiceovers: [{ mediaKey: key, inMs }] })
     const [source, vibe] = await Promise.all([await readFile(file.path), bytes].map(measureLoudness))
     assert.ok(vibe.truePeakDb <= -1 && (source.truePeakDb < -50 || vibe.truePeakDb > -50), `Its peak is ${vibe.truePeakDb} dB`)
   })

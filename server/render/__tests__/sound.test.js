@@ -7,7 +7,8 @@ import { assertNear, audio, clipOf, published, video } from './_studio.js'
 // A remix of this Vibe copies its picture, so a long one costs little.
 const backdrop = await published({ clips: [clipOf(await video(makeClip({ seconds: 3, hz: 300 })), 3000)] })
 
-const lasting = (seconds, volume = 0) => Array.from({ length: seconds / 3 }, () => ({ sourcePostId: backdrop.id, inMs: 0, outMs: 3000, volume }))
+const lasting = (seconds, volume = 0) =>
+  Array.from({ length: seconds / 3 }, () => ({ sourcePostId: backdrop.id, inMs: 0, outMs: 3000, volume }))
 
 const heard = async (project) => decodeSound((await published(project)).bytes)
 
@@ -17,7 +18,8 @@ const withTake = async (source, seconds, volume = 1) => (await published({
 })).bytes
 
 test('each take starts within 10 ms of its place, also at the end of a 180 s Vibe', async () => {
-  const [m4a, webm] = await Promise.all(['m4a', 'webm'].map((format) => audio(generate(format, lavfi('aevalsrc=0.2*sin(2*PI*900*t)*gte(t\\,0.4):s=48000:d=1')))))
+  const lateTone = lavfi('aevalsrc=0.2*sin(2*PI*900*t)*gte(t\\,0.4):s=48000:d=1')
+  const [m4a, webm] = await Promise.all(['m4a', 'webm'].map((format) => audio(generate(format, lateTone))))
   const takes = [
     { mediaKey: m4a, atMs: 17, dueMs: 417 },
     { mediaKey: webm, atMs: 90_011, inMs: 123, outMs: 700, dueMs: 90_288, endMs: 90_588 },
@@ -87,17 +89,22 @@ test('clips with no sound, mono, 5.1 and 44.1 kHz mix correctly, and speed keeps
   const wave = '0.1*sin(2*PI*600*t)'
   const clipWith = (source) => video(generate('mp4', [...lavfi('color=s=72x128'), ...lavfi(source), '-t', 1.2]))
   const [silent, mono, centre, leftOnly] = await Promise.all([
-    video(makeClip()), clipWith(`aevalsrc=${wave}:s=48000`), clipWith(`aevalsrc=0|0|${wave}|0|0|0:c=5.1`), clipWith(`aevalsrc=${wave}|0:s=44100`)
+    video(makeClip()), clipWith(`aevalsrc=${wave}:s=48000`),
+    clipWith(`aevalsrc=0|0|${wave}|0|0|0:c=5.1`), clipWith(`aevalsrc=${wave}|0:s=44100`)
   ])
   const sound = await heard({
-    clips: [...[mono, silent, centre, leftOnly].map((key) => clipOf(key, 400)), clipOf(mono, 1200, { speed: 3 }), clipOf(mono, 200, { speed: 0.5 })]
+    clips: [
+      ...[mono, silent, centre, leftOnly].map((key) => clipOf(key, 400)),
+      ...[3, 0.5].map((speed) => clipOf(mono, 400 * speed, { speed }))
+    ]
   })
   const fullDb = sound.toneDb(600, 100, 300)
   const due = [[0, 0], [-40, -40], [-3, -3], [0, -40], [0, 0], [0, 0]]
   due.forEach((levels, clip) => [sound, sound.right].forEach((channel, side) => {
-    assertNear(Math.max(-40, channel.toneDb(600, clip * 400 + 100, clip * 400 + 300) - fullDb), levels[side], 0.5, `Side ${side} of clip ${clip}`)
+    const level = Math.max(-40, channel.toneDb(600, clip * 400 + 100, clip * 400 + 300) - fullDb)
+    assertNear(level, levels[side], 0.5, `Side ${side} of clip ${clip}`)
   }))
-  for (const endMs of [2000, 2400]) assertNear(sound.toneDb(600, endMs - 50, endMs - 20), fullDb, 1.5, `The level just before ${endMs} ms`)
+  for (const endMs of [2000, 2400]) assertNear(sound.toneDb(600, endMs - 50, endMs - 20), fullDb, 1.5, `The level up to ${endMs} ms`)
 })
 
 test('a duet plays both sounds at their volumes, and a partner that has ended is silent', async () => {

@@ -24,7 +24,8 @@ test('no plain media is on the disk during or after a render, and the uploads ar
     return rm(ownTemp, { recursive: true })
   })
 
-  const project = { clips: [clipOf(uploads[0], 2000), clipOf(uploads[1])], overlays: [{ type: 'text', imageKey: uploads[2] }], musicKey: uploads[3] }
+  const clips = [clipOf(uploads[0], 2000), clipOf(uploads[1])]
+  const project = { clips, overlays: [{ type: 'text', imageKey: uploads[2] }], musicKey: uploads[3] }
   let post = await ok(submitPost(author, { project }))
   while (post.status === 'processing') {
     post = await ok(author.get(`/posts/${post.id}`))
@@ -75,6 +76,7 @@ test('a render reports its progress, and stops when it is aborted', async () => 
   function onProgress (progress) {
     if (reports.push(progress) === 2) stopper.abort()
   }
-  await assert.rejects(render({ kind: 'vibe', edit, sources: new Map([[file.key, file]]), onProgress, signal: stopper.signal }), { name: 'AbortError' })
+  const sources = new Map([[file.key, file]])
+  await assert.rejects(render({ kind: 'vibe', edit, sources, onProgress, signal: stopper.signal }), { name: 'AbortError' })
   assert.deepEqual(reports.slice(0, 2), [1 / 60, 2 / 60])
 })

@@ -51,7 +51,7 @@ const gopLength = (frames) => Math.ceil(frames / Math.max(1, Math.round(frames /
 
 /** FFmpeg's arguments for a span of the finished picture, as H.264. */
 export const spanArgs = (span, edit, assets) =>
-  [...drawingArgs(span, edit, assets, [AS_BT709]), '-threads', 1, ...H264, '-g', gopLength(lengthOf(span)), ...PIPED_MP4]
+  [...drawingArgs(span, edit, assets, [AS_BT709]), '-threads', span.threads, ...H264, '-g', gopLength(lengthOf(span)), ...PIPED_MP4]
 
 /** The same for a one-frame span, as RGB. */
 export const coverArgs = (span, edit, assets) => [...drawingArgs(span, edit, assets, [AS_RGB]), '-f', 'rawvideo', 'pipe:1']

@@ -12,7 +12,8 @@ function tablesOf (grade) {
   })
 }
 
-export const fillFilter = (yuv) => `lutyuv=${PLANES.map(({ name, zero, span }, plane) => `${name}=${Math.round(zero + span * yuv[plane])}`).join(':')}`
+export const fillFilter = (yuv) =>
+  `lutyuv=${PLANES.map(({ name, zero, span }, plane) => `${name}=${Math.round(zero + span * yuv[plane])}`).join(':')}`
 
 export const gradeFilters = (grade) => [
   ...grade.hue ? [`hue=h=${grade.hue}`] : [],
@@ -21,9 +22,8 @@ export const gradeFilters = (grade) => [
 
 /** Filters that give each frame its own grade, or leave it alone where that is null. */
 export function timedGradeFilters (grades) {
-  const cues = grades.flatMap((grade, frame) => grade
-    ? `${(Math.max(0, frame - 0.5) / FPS).toFixed(4)} ${tablesOf(grade).map(({ name, table }) => `lutyuv@timed ${name} ${table}`).join(',')}`
-    : [])
+  const commandsFor = (grade) => tablesOf(grade).map(({ name, table }) => `lutyuv@timed ${name} ${table}`).join(',')
+  const cues = grades.flatMap((grade, frame) => grade ? `${(Math.max(0, frame - 0.5) / FPS).toFixed(4)} ${commandsFor(grade)}` : [])
   if (!cues.length) return []
   const hues = grades.map((grade) => (grade ?? NEUTRAL).hue)
   return [

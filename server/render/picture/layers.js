@@ -8,14 +8,24 @@ function placeOf ({ x, y, reveal }) {
   const [moveX, moveY] = [even(x * FRAME.width), even(y * FRAME.height)]
   const [left, top] = [Math.max(even((1 - reveal) * FRAME.width), -moveX), Math.max(0, -moveY)]
   const [width, height] = [FRAME.width - Math.max(0, moveX) - left, FRAME.height - Math.max(0, moveY) - top]
-  return { isEmpty: width <= 0 || height <= 0, crop: `crop=${width}:${height}:${left}:${top}`, at: `${left + moveX}:${top + moveY}` }
+  return {
+    isEmpty: width <= 0 || height <= 0,
+    isWhole: width === FRAME.width && height === FRAME.height,
+    crop: `crop=${width}:${height}:${left}:${top}`,
+    at: `${left + moveX}:${top + moveY}`
+  }
+}
+
+function place (graph, under, stream, layer) {
+  const { isWhole, crop, at } = placeOf(layer)
+  if (under) return graph.pipe([under, graph.pipe(stream, [crop])], [`overlay=${at}`])
+  return isWhole ? stream : graph.pipe(stream, [crop, `pad=${FRAME.width}:${FRAME.height}:${at}`])
 }
 
 function stack (graph, under, stream, layer) {
-  const { crop, at } = placeOf(layer)
-  if (!under) return graph.pipe(stream, [crop, `pad=${FRAME.width}:${FRAME.height}:${at}`])
-  const faded = graph.pipe(stream, [crop, 'format=yuva420p', `lutyuv=y=val:u=val:v=val:a=${Math.round(layer.opacity * 255)}`])
-  return graph.pipe([under, faded], [`overlay=${at}`])
+  if (layer.opacity === 1) return place(graph, under, stream, layer)
+  const [bare, covered] = placeOf(layer).isWhole ? [under] : graph.fork(under, ['split'], 2)
+  return graph.pipe([place(graph, covered, stream, layer), bare], [`blend=all_mode=normal:all_opacity=${layer.opacity.toFixed(4)}`])
 }
 
 /** A slot's own clip, with the held edge frames of its neighbours wherever a transition shows them. */

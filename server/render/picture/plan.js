@@ -4,7 +4,7 @@ import { sourceIdOf } from '@sotto/core/edit/sources'
 import { slotsOf } from '@sotto/core/edit/timeline'
 import { clamp, sum } from '@sotto/core/numbers'
 
-const LONGEST_SPAN_SEC = 8
+const LONGEST_SPAN_SEC = 6
 // Trims and WebM timestamps are rounded to milliseconds, so times this close are the same time.
 const SAME_SEC = 0.00051
 
@@ -59,5 +59,7 @@ export function planSpans (edit, pictures, cores) {
   const gaps = slots.flatMap((slot) => gapsAround(slot, copies[slot.index]))
   const mostSeconds = clamp(Math.ceil(sum(gaps.map(lengthOf)) / FPS / cores / 2), 1, LONGEST_SPAN_SEC)
   const encodes = gaps.flatMap((gap) => divide(gap, mostSeconds)).sort((one, other) => lengthOf(other) - lengthOf(one))
-  return { copies: copies.flat(), encodes }
+  // The last spans get more threads, to take up the cores that the others leave.
+  const withThreads = (span, index) => ({ ...span, threads: index < encodes.length - cores + 1 ? 1 : 2 })
+  return { copies: copies.flat(), encodes: encodes.map(withThreads) }
 }

@@ -55,7 +55,8 @@ export async function excessDb (stereo, ceilingDb) {
 export async function amplifyUnder (stereo, gainDb, ceilingDb) {
   const [gain, ceiling] = [gainDb, ceilingDb].map(gainOfDb)
   const peaks = await peaksNear(stereo, ceiling / gain)
-  const edges = new Float32Array(peaks.length + 1).map((_, edge) => Math.min(gain, ceiling / Math.max(peaks[edge - 1] ?? 0, peaks[edge] ?? 0)))
+  const edges = new Float32Array(peaks.length + 1)
+    .map((_, edge) => Math.min(gain, ceiling / Math.max(peaks[edge - 1] ?? 0, peaks[edge] ?? 0)))
   for (let edge = peaks.length - 1; edge >= 0; edge--) edges[edge] = Math.min(edges[edge], edges[edge + 1] * ATTACK_PER_BLOCK)
   for (let edge = 1; edge < edges.length; edge++) edges[edge] = Math.min(edges[edge], edges[edge - 1] * RELEASE_PER_BLOCK)
 

@@ -12,7 +12,8 @@ const faceIDPermission = 'Sotto uses Face ID before it shows your recovery phras
 
 // The template or a library asks for these, and Sotto has no use for them.
 const UNUSED_PERMISSIONS = [
-  'SYSTEM_ALERT_WINDOW', 'READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO', 'READ_MEDIA_AUDIO', 'READ_MEDIA_VISUAL_USER_SELECTED'
+  'SYSTEM_ALERT_WINDOW', 'ACCESS_WIFI_STATE',
+  'READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO', 'READ_MEDIA_AUDIO', 'READ_MEDIA_VISUAL_USER_SELECTED'
 ].map((name) => `android.permission.${name}`)
 
 /** `base` leads from the Expo root that is running, which may be dev/, to this folder. */
@@ -49,6 +50,7 @@ export default ({ projectRoot, base = '.' }) => {
       ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
       ['expo-local-authentication', { faceIDPermission }],
       ['expo-secure-store', { faceIDPermission }],
+      inProject('plugins/withAndroidApplication.cjs'),
       inProject('plugins/withoutIosBackup.cjs')
     ]
   }

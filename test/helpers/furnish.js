@@ -34,5 +34,5 @@ export async function furnish (server, handle) {
     await ok(me.post('/comments', { targetType, targetId: id, text: RIGHT_TO_LEFT }))
   }
   const chat = await startChat(me, friend)
-  return { me, post, topic, params: { post: post.id, room: room.id, chat: chat.id, topic: topic.slug, user: friend.handle } }
+  return { me, post, params: { post: post.id, room: room.id, chat: chat.id, topic: topic.slug, user: friend.handle } }
 }

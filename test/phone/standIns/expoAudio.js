@@ -1,3 +1,5 @@
+import { useState } from 'react'
+
 /* Players and recorders run on `Date.now()`, so fake timers move them. */
 
 export const audioDevice = { isGranted: true, mode: null, players: [], recorders: [] }
@@ -5,6 +7,8 @@ export const audioDevice = { isGranted: true, mode: null, players: [], recorders
 export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a', ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } } }
 
 export const requestRecordingPermissionsAsync = async () => ({ granted: audioDevice.isGranted })
+
+export const getRecordingPermissionsAsync = requestRecordingPermissionsAsync
 
 export const setAudioModeAsync = jest.fn(async (mode) => { audioDevice.mode = mode })
 
@@ -57,6 +61,8 @@ class AudioPlayer {
 
   async seekTo (seconds) { this.change({}, seconds) }
 
+  addListener () { return { remove () {} } }
+
   remove () {}
 
   release () { this.isReleased = true }
@@ -67,3 +73,7 @@ export function createAudioPlayer (source, options) {
   audioDevice.players.push(player)
   return player
 }
+
+export const useAudioPlayer = (source) => useState(() => createAudioPlayer(source))[0]
+
+export const useAudioPlayerStatus = ({ playing, currentTime }) => ({ playing, currentTime })

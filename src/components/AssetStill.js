@@ -10,6 +10,14 @@ const stills = new QueryClient({ defaultOptions: { queries: { staleTime: Infinit
 // First frames stand in for the others, so they don't wait behind them.
 const [inTurn, firstFramesInTurn] = [pLimit(1), pLimit(1)]
 
+/** Makes stills wait, first frames apart, until the function that this gives is called. */
+export function holdStills () {
+  let release
+  const released = new Promise((resolve) => { release = resolve })
+  inTurn(() => released)
+  return release
+}
+
 const stillQuery = (draftId, asset, ms) => ({
   queryKey: [draftId, asset.id, ms],
   enabled: asset.canPreview,

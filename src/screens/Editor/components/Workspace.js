@@ -8,6 +8,7 @@ import SourceTiles from '../clips/SourceTiles'
 import { useDraft } from '../hooks/useDraft'
 import { useLostSources } from '../hooks/useLostSources'
 import { useShortcuts } from '../hooks/useShortcuts'
+import { useSmoothPlayback } from '../hooks/useSmoothPlayback'
 import Preview from '../preview'
 import PreviewSound from '../sound/PreviewSound'
 import { projectAtom } from '../state'
@@ -35,6 +36,7 @@ function OpenDraft ({ draftId }) {
   const hasClips = useAtomValue(hasClipsAtom)
   const lostSources = useLostSources(draftId)
   useShortcuts(isFocused)
+  useSmoothPlayback()
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.fill}>
       <Header draftId={draftId} canGoOn={hasClips && !lostSources.length} />

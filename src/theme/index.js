@@ -16,7 +16,10 @@ export function ChosenTheme ({ children }) {
   return <ThemeContext value={(choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT}>{children}</ThemeContext>
 }
 
-export const AlwaysDark = ({ children }) => <ThemeContext value={DARK}>{children}</ThemeContext>
+export function AlwaysDark ({ when = true, children }) {
+  const outer = useTheme()
+  return <ThemeContext value={when ? DARK : outer}>{children}</ThemeContext>
+}
 
 /** Turns a style factory into a hook. Each theme's sheet is built once. */
 export function themedStyles (factory) {

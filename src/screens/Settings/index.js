@@ -11,6 +11,8 @@ import Section from '../../components/ui/Section'
 import { useChange } from '../../hooks/useChange'
 import { themeChoiceAtom } from '../../state'
 
+const CREDITS = 'Stickers by Microsoft (MIT); emoji in browsers by Twemoji (CC BY 4.0).'
+
 const THEMES = { system: 'System', light: 'Light', dark: 'Dark' }
 
 const PageRow = ({ page, ...row }) => <Row hasChevron label={row.title} onPress={() => router.push(`/settings/${page}`)} {...row} />
@@ -40,7 +42,7 @@ export default function Settings () {
           <PageRow page='blocked' icon='ban-outline' title='Blocked users' />
           <PageRow page='remixes' icon='shuffle' title='Remixes of deleted posts' />
         </Section>
-        <Section title='Account' note={`Sotto ${Constants.expoConfig.version}. No ads, no tracking.`}>
+        <Section title='Account' note={`Sotto ${Constants.expoConfig.version}. No ads, no tracking. ${CREDITS}`}>
           <PageRow page='phrase' icon='key-outline' title='Recovery phrase' />
           <PageRow page='sign-out' icon='log-out-outline' title='Sign out' />
           <PageRow page='delete-account' icon='trash-outline' title='Delete account' tone='danger' />

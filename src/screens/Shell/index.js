@@ -1,5 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { useFonts } from 'expo-font'
+import { usePathname } from 'expo-router'
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { View } from 'react-native'
@@ -8,7 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { persistOptions, queryClient } from '../../api/queryClient'
 import { COLUMN_WIDTH } from '../../consts'
 import { loadSession } from '../../session'
-import { ChosenTheme, themedStyles } from '../../theme'
+import { AlwaysDark, ChosenTheme, themedStyles } from '../../theme'
 import { FONT_FILES } from '../../theme/fonts'
 import Dialogs from './components/Dialogs'
 import Toasts from './components/Toasts'
@@ -22,6 +23,17 @@ function useIsReady () {
   return isReady
 }
 
+const DARK_SCREENS = /^\/(camera|record|editor)/
+
+function OverScreens () {
+  return (
+    <AlwaysDark when={DARK_SCREENS.test(usePathname())}>
+      <Dialogs />
+      <Toasts />
+    </AlwaysDark>
+  )
+}
+
 function Column ({ children }) {
   const styles = useStyles()
   const isReady = useIsReady()
@@ -29,8 +41,7 @@ function Column ({ children }) {
     <GestureHandlerRootView style={styles.window}>
       <View style={styles.column}>
         {isReady && children}
-        <Dialogs />
-        <Toasts />
+        <OverScreens />
       </View>
     </GestureHandlerRootView>
   )

@@ -1,17 +1,22 @@
 import { SkiaPictureView } from '@shopify/react-native-skia'
-import { useEffect, useRef, useState } from 'react'
+import { useCallback, useLayoutEffect, useState } from 'react'
+import { freeSpentFrames } from './spentFrames'
 import { useFittedPicture } from './useFittedPicture'
 
 export default function SkiaSurface ({ ref, size }) {
   const [picture, setPicture] = useState()
-  const shown = useRef(picture)
-  useFittedPicture(ref, size, setPicture)
+  const [drawn] = useState([])
+  useFittedPicture(ref, size, useCallback((next) => {
+    drawn.push(next)
+    setPicture(next)
+  }, [drawn]))
 
-  // A picture holds its video frames, which are too large to leave to the garbage collector.
-  useEffect(() => {
-    if (shown.current !== picture) shown.current?.dispose()
-    shown.current = picture
-  }, [picture])
+  // A picture holds its video frames, which are too large to leave to the garbage collector. React skips some pictures.
+  useLayoutEffect(() => {
+    if (picture !== drawn.at(-1)) return
+    drawn.splice(0, drawn.length - 1).forEach((replaced) => replaced.dispose())
+    freeSpentFrames()
+  }, [picture, drawn])
 
   return <SkiaPictureView picture={picture} style={size} />
 }

@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia'
-import { runOnUISync } from 'react-native-worklets'
+import { disposeOnMainThread, spendFrame } from './spentFrames'
 import { createSteering, heldWithin } from './steering'
 
 // Skia hands over no frame after a seek to where the player already is, as a new one is at 0.
@@ -9,12 +9,6 @@ const NUDGE_MS = 0.5
 const SEEK_PATIENCE_MS = 600
 const SEEK_GRACE_MS = 150
 const OPEN_PATIENCE_MS = 5000
-
-/** Skia replaces the frame on the main thread without a lock, so it is read there. */
-const latestImage = (video) => runOnUISync(() => {
-  'worklet'
-  return video.nextImage()
-})
 
 /** The iOS player: Skia's AVPlayer. Unlike expo-video it leaves the audio session alone, so it plays on under a voiceover. */
 export async function openPlayer (uri, { onChange, onError, retire }) {
@@ -30,12 +24,12 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
 
   function retirePicture () {
     const { picture } = player
-    retire(() => picture?.image.dispose())
+    if (picture) retire(() => spendFrame(picture.image))
   }
 
   function takeFrame () {
     const ms = video.currentTime()
-    const image = ms !== frameAtMs && latestImage(video)
+    const image = ms !== frameAtMs && video.nextImage()
     if (!image) return false
     retirePicture()
     player.picture = { image, rotation: source.rotation }
@@ -88,7 +82,8 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
       retirePicture()
       // A seek calls back into the video when it ends, so the video has to outlive it.
       const waitMs = (seekEndsAt ?? soughtAt + SEEK_GRACE_MS) - performance.now()
-      return waitMs > 0 ? new Promise((resolve) => setTimeout(resolve, waitMs)).then(() => video.dispose()) : video.dispose()
+      const dispose = () => disposeOnMainThread([video])
+      return waitMs > 0 ? new Promise((resolve) => setTimeout(resolve, waitMs)).then(dispose) : dispose()
     }
   }
   return player

@@ -8,6 +8,7 @@ import { slotAt, sourceTimeAt } from '@sotto/core/edit/timeline'
 import { act, render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
 import { Platform, StyleSheet } from 'react-native'
+import { scheduleOnUI } from 'react-native-worklets'
 import { openPlayers, skiaVideo } from '../../../../test/phone/standIns/timedPlayers'
 import { createClock } from '../../../utils/createClock'
 import { withSpareDecoder } from '../../spareDecoder'
@@ -15,7 +16,7 @@ import { paintOf, rasterize } from '../drawing'
 import { createDirector, findStickers, overlayPng, Stage } from '../kit'
 
 jest.mock('expo-video', () => require('../../../../test/phone/standIns/timedPlayers'))
-jest.mock('react-native-worklets', () => ({ runOnUISync: (work) => work() }))
+jest.mock('react-native-worklets', () => ({ scheduleOnUI: jest.fn((work, ...args) => work(...args)) }))
 
 const SIZE = { width: 18, height: 32 }
 
@@ -57,11 +58,12 @@ const project = projectOf([
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
 
 describe('the stage', () => {
-  let clock, director
+  let clock, director, frames
   beforeEach(async () => {
     jest.useFakeTimers()
     global.requestAnimationFrame = (callback) => setTimeout(callback, 16)
-    Skia.Video = skiaVideo(storedFrame)
+    frames = []
+    Skia.Video = skiaVideo((player) => frames[frames.push(storedFrame(player)) - 1])
     const stage = createRef()
     render(<Stage ref={stage} size={SIZE} />)
     clock = createClock(() => 4000)
@@ -108,6 +110,16 @@ describe('the stage', () => {
     }
     await pass(200)
     expect(showing()).toEqual([4, 89])
+  })
+
+  test('frees every frame of a played clip on the main thread, where iOS made it', async () => {
+    await act(async () => clock.play())
+    await pass(900)
+    const early = [...frames]
+    await pass(2000)
+    const freed = new Set(scheduleOnUI.mock.calls.flatMap(([, objects]) => objects))
+    expect(early.length > 20).toBe(Platform.OS === 'ios')
+    expect(early.filter((frame) => !freed.has(frame))).toHaveLength(0)
   })
 
   test('uses expo-video only on Android, where it can’t end a recording', () => {

@@ -1,7 +1,14 @@
 import { Refusal } from '@sotto/core/limits'
-import { AudioModule, RecordingPresets, requestRecordingPermissionsAsync } from 'expo-audio'
+import { AudioModule, getRecordingPermissionsAsync, RecordingPresets, requestRecordingPermissionsAsync } from 'expo-audio'
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { Platform } from 'react-native'
 import { enterPlaybackMode, enterRecordingMode } from './audioSession'
+
+// A screen that locks itself would end the recording.
+const AWAKE_TAG = 'microphone'
+
+// On Android even a request that is already granted can pause the app, and with it a held button.
+const mayRecord = async () => (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted
 
 // Not `useAudioRecorder`, which releases the recorder on unmount, before Android has finished the file.
 function createRecorder () {
@@ -11,7 +18,7 @@ function createRecorder () {
 
 /** Starts recording. Gives `{ read, finish }`, or null if the microphone is denied. */
 export async function captureMicrophone () {
-  if (!(await requestRecordingPermissionsAsync()).granted) return null
+  if (!await mayRecord()) return null
   const recorder = createRecorder()
 
   function read () {
@@ -25,12 +32,14 @@ export async function captureMicrophone () {
       return { uri: recorder.uri, fileName: 'Voice.m4a', mimeType: 'audio/mp4' }
     } finally {
       recorder.release()
+      // Android refuses once the activity is gone, which is no reason to lose the recording.
+      deactivateKeepAwake(AWAKE_TAG).catch(() => {})
       await enterPlaybackMode()
     }
   }
 
   try {
-    await enterRecordingMode()
+    await Promise.all([enterRecordingMode(), activateKeepAwakeAsync(AWAKE_TAG)])
     await recorder.prepareToRecordAsync()
     recorder.record()
   } catch (cause) {

@@ -1,4 +1,5 @@
 import { SkiaPictureView } from '@shopify/react-native-skia'
+import { useKeepAwake } from 'expo-keep-awake'
 import { useCallback, useLayoutEffect, useState } from 'react'
 import { freeSpentFrames } from './spentFrames'
 import { useFittedPicture } from './useFittedPicture'
@@ -10,6 +11,9 @@ export default function SkiaSurface ({ ref, size }) {
     drawn.push(next)
     setPicture(next)
   }, [drawn]))
+
+  // The system doesn't know that these pictures are a video, and would lock the screen in the middle of it.
+  useKeepAwake()
 
   // A picture holds its video frames, which are too large to leave to the garbage collector. React skips some pictures.
   useLayoutEffect(() => {

@@ -6,9 +6,9 @@ export const audioDevice = { isGranted: true, mode: null, players: [], recorders
 
 export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a', ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } } }
 
-export const requestRecordingPermissionsAsync = async () => ({ granted: audioDevice.isGranted })
+export const getRecordingPermissionsAsync = async () => ({ granted: audioDevice.isGranted })
 
-export const getRecordingPermissionsAsync = requestRecordingPermissionsAsync
+export const requestRecordingPermissionsAsync = jest.fn(getRecordingPermissionsAsync)
 
 export const setAudioModeAsync = jest.fn(async (mode) => { audioDevice.mode = mode })
 

@@ -69,13 +69,14 @@ for (const file of files.filter(({ kind }) => kind === 'image')) {
     const { width, height, exif, xmp } = await sharp(photo.bytes).metadata()
     assert.deepEqual([{ width, height }, exif, xmp], [photoFrame(file), undefined, undefined])
 
-    const key = await uploaded(file)
+    // Two posts, because a see-through photo over itself would show twice.
     const sliver = await image(makePhoto({ width: 1080, height: 2 }))
-    const clips = [clipOf(key, 100, { fit: 'cover' }), clipOf(sliver)]
-    const { bytes } = await published({ clips, background: { type: 'image', value: key } })
+    const asClip = await published({ clips: [clipOf(await uploaded(file), 100, { fit: 'cover' })] })
+    const asBackground = await published({ clips: [clipOf(sliver)], background: { type: 'image', value: await uploaded(file) } })
     const shrunk = (picture) => picture.resize({ ...SMALL, fastShrinkOnLoad: false }).raw().toBuffer()
     const due = await shrunk(sharp(await sharp(photo.bytes).resize(FRAME).toBuffer()))
-    for (const { data } of (await decodePicture(bytes, FRAME)).frames) {
+    const pictures = await Promise.all([asClip, asBackground].map(({ bytes }) => decodePicture(bytes, FRAME)))
+    for (const { data } of pictures.flatMap(({ frames }) => frames)) {
       const seen = await shrunk(sharp(data, { raw: { ...FRAME, channels: 3 } }))
       assertNear(meanDifference(seen, due), 0, 3, 'Its difference from the photo')
     }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { clearCachedLists } from './api/queryClient'
 import { removeFolder } from './device/files'
+import { erasePickedCopies } from './device/pickedCopies'
 import { readSecret, removeSecret, writeSecret } from './device/secrets'
 import { sessionAtom, store } from './state'
 
@@ -39,5 +40,5 @@ export async function leaveDevice (tellServer) {
   await tellServer().catch((error) => { if (error.status !== 401) throw error })
   store.set(sessionAtom, null)
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${userId}/`))
-  await Promise.all([removeFolder(userId), ...keys.map((key) => AsyncStorage.removeItem(key))])
+  await Promise.all([removeFolder(userId), erasePickedCopies(), ...keys.map((key) => AsyncStorage.removeItem(key))])
 }

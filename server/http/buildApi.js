@@ -39,6 +39,8 @@ export async function buildApi (services) {
     maxAge: 3600
   })
 
+  // A phone's HTTP cache would keep lists and messages on disk after Sign out. Media and the web app set their own.
+  api.addHook('onRequest', async (request, reply) => { reply.header('Cache-Control', 'no-store') })
   api.addHook('onRequest', authenticate)
   await limitRates(api)
   readBodies(api)

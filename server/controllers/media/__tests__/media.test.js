@@ -51,6 +51,12 @@ test('a stock tus client resumes from the server’s offset', async () => {
   assert.ok(bytes.equals(await download(owner, key)))
 })
 
+test('media is checked again on each use, and no other answer is cached at all', async () => {
+  const key = await upload(owner, randomBytes(10))
+  assert.equal((await owner.get(`/media/${key}`)).headers['cache-control'], 'private, no-cache')
+  assert.equal((await owner.get('/conversations')).headers['cache-control'], 'no-store')
+})
+
 test('an empty document passes', async () => {
   assert.equal((await download(owner, await upload(owner, Buffer.alloc(0), { kind: 'file' }))).length, 0)
 })

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { TOUCH_TARGET } from '../consts'
+import { useBackButton } from '../device/useBackButton'
 import { themedStyles, useTheme } from '../theme'
 import { goBack } from '../utils/goBack'
 import IconButton from './ui/IconButton'
@@ -26,6 +27,7 @@ export default function Screen ({ title, isTab, onBack = goBack, left, children,
   const styles = useStyles()
   const { isDark } = useTheme()
   const isFocused = useIsFocused()
+  useBackButton(isFocused && onBack !== goBack, onBack)
   const { top, bottom } = useSafeAreaInsets()
   const back = !isTab && <IconButton icon='chevron-back' label='Back' onPress={onBack} />
   return (

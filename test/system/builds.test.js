@@ -53,6 +53,7 @@ describe('the native projects', () => {
     ])
     assert.ok(named(true).includes('AD_ID'))
     assert.match(manifest, /android:allowBackup="false"/)
+    assert.match(manifest, /tools:replace="android:allowBackup/)
     assert.match(manifest, /android:scheme="sotto"/)
   })
 

@@ -14,6 +14,7 @@ export const notFound = (message = 'This isn’t available') => new ApiError(404
 export const conflict = (message) => new ApiError(409, 'conflict', message)
 export const tooLarge = (message) => new ApiError(413, 'too_large', message)
 export const tooFast = (message) => new ApiError(429, 'too_fast', message)
+export const storageFull = () => new ApiError(507, 'no_space', 'Sotto’s storage is full at the moment. Try again later.')
 
 /** Hidden and missing things give the same answer. */
 export function found (thing, message) {

@@ -1,8 +1,8 @@
-import { ApiError, invalid, tooLarge } from '../errors.js'
+import { ApiError, invalid, storageFull, tooLarge } from '../errors.js'
 
 export function asApiError (error) {
   if (error instanceof ApiError) return error
-  if (error.code === 'ENOSPC') return new ApiError(507, 'no_space', 'The server is out of space. Try again later.')
+  if (error.code === 'ENOSPC') return storageFull()
   if (error.statusCode === 413) return tooLarge('That request is too large')
   if (error.statusCode < 500) return invalid('That request could not be read')
   return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.')

@@ -107,10 +107,10 @@ test('a full media disk fails clearly, and the post can be retried once there is
 
   const { originalRequest, originalResponse } = await upload(member, randomBytes(20 * MB), { chunkSize: MB }).catch((error) => error)
   assert.equal(originalResponse.getStatus(), 507)
-  assert.match(originalResponse.getBody(), /out of space/)
+  assert.match(originalResponse.getBody(), /storage is full/)
   const failed = await settled(member, await ok(submitPost(member, fields)))
   assert.equal(failed.status, 'failed')
-  assert.match(failed.failure, /space/)
+  assert.match(failed.failure, /storage is full/)
 
   await ok(member.delete(new URL(originalRequest.getURL()).pathname))
   await eventually(() => upload(member, randomBytes(MB)).catch(() => false))

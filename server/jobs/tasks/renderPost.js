@@ -1,7 +1,7 @@
 import { sourcePostIdsOf, uploadKeysOf } from '@sotto/core/edit/sources'
 import { Refusal } from '@sotto/core/limits'
 import sql from 'sql-template-tag'
-import { ApiError, found } from '../../errors.js'
+import { ApiError, found, storageFull } from '../../errors.js'
 import { requireRemixable } from '../../publishing/checks.js'
 import { isProcessing, publish } from '../../publishing/publish.js'
 import { render } from '../../render/index.js'
@@ -9,7 +9,6 @@ import { render } from '../../render/index.js'
 const TRIES = 3
 const PROGRESS_STEP = 0.02
 const OUR_FAULT = 'Something went wrong on our side while making this post. Try again.'
-const DISK_FULL = 'Sotto’s storage is full at the moment. Try again later.'
 
 /** Each id that the edit names (upload, post or track) with its stored file. */
 async function openSources ({ db, media }, { authorId, edit }) {
@@ -40,7 +39,7 @@ function reasonFor (err, { log, job }) {
   const isDiskFull = err.code === 'ENOSPC'
   if (!isDiskFull && job.attempts < TRIES) return null
   log.error({ err }, 'render failed')
-  return isDiskFull ? DISK_FULL : OUR_FAULT
+  return isDiskFull ? storageFull().message : OUR_FAULT
 }
 
 export default async function renderPost (context) {

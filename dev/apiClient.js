@@ -59,3 +59,8 @@ export async function publishPost (member, fields) {
   if (post.status === 'failed') throw new Error(`The post failed: ${post.failure}`)
   return post
 }
+
+export async function befriend (one, other) {
+  const { id } = await ok(one.post('/friendships', { addresseeId: other.id }))
+  return ok(other.patch(`/friendships/${id}`, { status: 'accepted' }))
+}

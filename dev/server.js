@@ -26,7 +26,7 @@ export async function startDevServer ({ appUrl, host }) {
   const home = homeOf(databaseUrl)
   const settings = readSettings({ ENCRYPTION_KEY: keyIn(home), MEDIA_DIR: path.join(home, 'media'), ...process.env, DATABASE_URL: databaseUrl })
   const server = await start({
-    settings: { ...settings, host, appOrigins: [appUrl], operatorEmail: 'operator@localhost' },
+    settings: { ...settings, host, appOrigins: [appUrl, appUrl.replace('localhost', '127.0.0.1')], operatorEmail: 'operator@localhost' },
     log: pino({ level: 'warn' }),
     mail: localMail(({ subject, text }) => console.log(`\nMail to the operator: ${subject}\n${text}\n`))
   })

@@ -1,9 +1,4 @@
-import { ok, publishPost } from '../apiClient.js'
-
-export async function befriend (one, other) {
-  const { id } = await ok(one.post('/friendships', { addresseeId: other.id }))
-  return ok(other.patch(`/friendships/${id}`, { status: 'accepted' }))
-}
+import { befriend, ok, publishPost } from '../apiClient.js'
 
 const comment = (member, targetType, { id }, text) => ok(member.post('/comments', { targetType, targetId: id, text }))
 

@@ -3,10 +3,7 @@ import { ok, publishPost, submitPost, upload } from '../../dev/apiClient.js'
 import { publish } from '../../server/publishing/publish.js'
 import { makePhoto } from './footage.js'
 
-export async function befriend (one, other) {
-  const { id } = await ok(one.post('/friendships', { addresseeId: other.id }))
-  return ok(other.patch(`/friendships/${id}`, { status: 'accepted' }))
-}
+export { befriend } from '../../dev/apiClient.js'
 
 /** A room with `members` already in it. */
 export async function makeRoom (owner, { members = [], ...fields } = {}) {

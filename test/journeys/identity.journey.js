@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag'
 import { ok, publishPost, upload } from '../../dev/apiClient.js'
 import { makePhoto } from '../helpers/footage.js'
+import { asFile, chooseFiles } from './support/editor.js'
 import { button, expect, openTab, test } from './support/fixtures.js'
 import { enterCheckWords, enterIdentity, readPhrase } from './support/onboarding.js'
 
@@ -12,8 +13,7 @@ test('acceptance check 1: a new identity needs no e-mail or phone number, and le
   await button(page, 'Create an identity').click()
   expect(await labelsOfFields(page)).toEqual(['Handle', 'Name'])
 
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add a photo (optional)').click()])
-  await chooser.setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await makePhoto() })
+  await chooseFiles(page, button(page, 'Add a photo (optional)'), asFile('me.jpg', await makePhoto()))
   await expect(button(page, 'Change photo')).toBeVisible()
   await enterIdentity(page, neighbour.handle.toUpperCase(), 'Newcomer')
   await expect(page.getByText('That handle is taken')).toBeVisible()

@@ -1,33 +1,9 @@
 import { MB } from '@sotto/core/limits'
 import { sum } from '@sotto/core/numbers'
-import { ok, signUp } from '../../dev/apiClient.js'
-import { goOnline } from '../helpers/chat.js'
+import { furnish } from '../helpers/furnish.js'
 import { addressesOf } from '../helpers/routes.js'
-import { addRoomPhoto, befriend, makeRoom } from '../helpers/social.js'
 import { button, expect, expectAccessible, test } from './support/fixtures.js'
 import { openPost, publishVibe } from './support/posting.js'
-
-const LONG_NAME = 'A name that runs on for all forty places'
-const RIGHT_TO_LEFT = 'مساء الخير يا أصدقاء'
-
-/** A member whose every list has something in it. */
-async function furnish (server, handle) {
-  const me = await signUp(server.url, handle, LONG_NAME)
-  const friend = await signUp(server.url, handle.replace('with', 'is_a'), RIGHT_TO_LEFT)
-  await befriend(me, friend)
-  await ok(me.put(`/blocks/${(await server.member()).id}`))
-  await ok(me.post('/circles', { name: RIGHT_TO_LEFT, memberIds: [friend.id] }))
-  const [topic] = (await ok(me.get('/topics'))).items
-  const post = await publishVibe(friend, { color: 'cyan', caption: RIGHT_TO_LEFT, topicIds: [topic.id], allowRemix: true })
-  const room = await makeRoom(me, { name: LONG_NAME, description: RIGHT_TO_LEFT, members: [friend] })
-  await addRoomPhoto(friend, room)
-  for (const [targetType, { id }] of Object.entries({ post, room })) await ok(me.post('/comments', { targetType, targetId: id, text: RIGHT_TO_LEFT }))
-  const chat = await ok(me.post('/conversations', { type: 'group', name: LONG_NAME, memberIds: [friend.id] }))
-  const online = await goOnline(friend)
-  await online.say(chat, RIGHT_TO_LEFT)
-  online.socket.close()
-  return { me, post, params: { post: post.id, room: room.id, chat: chat.id, topic: topic.slug, user: friend.handle } }
-}
 
 async function expectLoaded (page, address) {
   await expect(page.getByRole('button').first()).toBeVisible()
@@ -51,7 +27,7 @@ for (const [colorScheme, viewport] of Object.entries(DEVICES)) {
       await page.goto(`/app${address}`)
       await expectLoaded(page, address)
       await expectAccessible(page)
-      await page.screenshot({ path: test.info().outputPath(`${address.replace(/[^a-z]+[-\da-f]{36}/, '').replaceAll('/', '-')}.png`) })
+      await page.screenshot({ path: test.info().outputPath(`screen${address.replaceAll('/', '-')}.png`) })
       if (await page.getByRole('tab', { name: 'Feed' }).isVisible()) continue
       await page.getByRole('button', { name: /^(Back|Close)/ }).first().click()
       await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible()

@@ -13,7 +13,7 @@ import { notifyFailure } from '../../utils/notify'
 import { createRealtimeStandIn } from '../../../test/phone/standIns/realtime'
 import { useLiveChats } from '../useLiveChats'
 
-jest.mock('../../api/media', () => ({ uploadFile: jest.fn() }))
+jest.mock('../../api/media', () => ({ ...jest.requireActual('../../api/media'), uploadFile: jest.fn() }))
 jest.mock('../../device/compressVideo', () => ({ compressVideo: jest.fn() }))
 jest.mock('../../device/files')
 jest.mock('../../utils/notify', () => ({ ...jest.requireActual('../../utils/notify'), notifyFailure: jest.fn() }))

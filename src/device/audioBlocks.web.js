@@ -2,7 +2,7 @@ import { stereoOf } from '@sotto/core/edit/loudness'
 import { gainAt } from '@sotto/core/edit/mix'
 import { Refusal } from '@sotto/core/limits'
 import { Stretch } from '@soundtouchjs/core'
-import { AudioBufferSink } from 'mediabunny'
+import { createBatchSink } from './audioBatches.web'
 import { openMedia } from './mediaInput'
 
 const BLOCK_SEC = 0.2
@@ -17,11 +17,15 @@ const HIGHEST_HALF_RATE = 24_000
 
 const startOf = async (track) => Math.max(0, await track.getFirstTimestamp())
 
-async function decodedRateOf (sink) {
-  const buffers = sink.buffers()
-  const { value } = await buffers.next()
-  await buffers.return()
-  return value?.buffer.sampleRate
+async function decodingOf (track) {
+  const declaredRate = await track.getSampleRate()
+  if (await track.getCodec() === 'aac') {
+    const rate = declaredRate > HIGHEST_HALF_RATE ? declaredRate : 2 * declaredRate
+    return { rate, sink: createBatchSink(track, rate) }
+  }
+  if (!await track.canDecode()) throw new Refusal('This browser can’t play one of the sounds, so the preview leaves it out')
+  const { AudioBufferSink } = await import('mediabunny')
+  return { rate: declaredRate, sink: new AudioBufferSink(track) }
 }
 
 /** Opens a kept file for `blocksOf`. Only its sound is ever decoded. */
@@ -30,11 +34,7 @@ export async function openSound (path) {
   const [audio, video] = await Promise.all([input.getPrimaryAudioTrack(), input.getPrimaryVideoTrack()])
   const close = () => input.dispose()
   if (!audio) return { close }
-  if (!await audio.canDecode()) throw new Refusal('This browser can’t play one of the sounds, so the preview leaves it out')
-  const sink = new AudioBufferSink(audio)
-  const declaredRate = await audio.getSampleRate()
-  const rate = declaredRate > HIGHEST_HALF_RATE ? declaredRate : await decodedRateOf(sink)
-  return { sink, rate, close, soundStartSec: await startOf(audio), pictureStartSec: await startOf(video ?? audio) }
+  return { ...await decodingOf(audio), close, soundStartSec: await startOf(audio), pictureStartSec: await startOf(video ?? audio) }
 }
 
 function * silence (frames) {

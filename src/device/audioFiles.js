@@ -1,9 +1,6 @@
 import { PEAKS_PER_SECOND } from '@sotto/core/edit/levels'
 import { loudnessOf, peaksOf, stepsOf } from '@sotto/core/edit/loudness'
 import { Refusal } from '@sotto/core/limits'
-import {
-  BufferTarget, Conversion, FlacOutputFormat, Mp3OutputFormat, Mp4OutputFormat, OggOutputFormat, Output, WavOutputFormat
-} from 'mediabunny'
 import { decodeAudio } from './audioDecoder'
 import { openMedia } from './mediaInput'
 
@@ -12,8 +9,6 @@ const PIECE_SEC = 20
 // The waveform is saved with every edit, so it has to stay small.
 const MEASURED_SEC = 15 * 60
 const MEASURING_RATE = 24_000
-
-const FORMATS = [Mp3OutputFormat, FlacOutputFormat, OggOutputFormat, WavOutputFormat]
 
 async function withSound (path, work) {
   const input = await openMedia(path)
@@ -28,9 +23,15 @@ async function withSound (path, work) {
   }
 }
 
+async function formatFor (codec) {
+  const { FlacOutputFormat, Mp3OutputFormat, Mp4OutputFormat, OggOutputFormat, WavOutputFormat } = await import('mediabunny')
+  const formats = [Mp3OutputFormat, FlacOutputFormat, OggOutputFormat, WavOutputFormat].map((Format) => new Format())
+  return formats.find((format) => format.getSupportedCodecs().includes(codec)) ?? new Mp4OutputFormat()
+}
+
 async function copyOf (track, trim) {
-  const codec = await track.getCodec()
-  const format = FORMATS.map((Format) => new Format()).find((one) => one.getSupportedCodecs().includes(codec)) ?? new Mp4OutputFormat()
+  const { BufferTarget, Conversion, Output } = await import('mediabunny')
+  const format = await formatFor(await track.getCodec())
   const output = new Output({ format, target: new BufferTarget() })
   const copy = { mode: 'forced', shiftTolerance: Infinity, boundaryPolicy: trim?.start ? 'shrink' : 'expand' }
   const only = { video: { discard: true }, audio: (other) => ({ discard: other !== track }) }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import { createPool } from '../utils/createPool'
 import { blocksOf, openSound } from './audioBlocks.web'
 
@@ -13,6 +14,9 @@ const VOLUME_EASING_SEC = 0.015
 // Stands in for the render's limiter, and holds sound back by its look-ahead.
 const LIMITER = { threshold: -2, knee: 0, ratio: 20, attack: 0.002, release: 0.1 }
 const LIMITER_DELAY_SEC = 0.006
+
+// Sounds wait their turn, so one that a seek has already left behind never starts a decoder.
+const inTurn = pLimit(6)
 
 const endOf = ({ atMs, buffer }) => atMs + buffer.duration * 1000
 
@@ -42,13 +46,15 @@ function createVoice (sound, opening, fader, onFailure) {
     placedAt = zeroSec
   }
 
+  const nextBlock = () => isClosed ? { done: true } : stream.next()
+
   async function decodeAhead (nowMs) {
     isDecoding = true
     stream ??= blocksOf(await opening, sound, Math.max(sound.startMs, nowMs))
     const untilMs = nowMs + DECODE_AHEAD_MS[placedAt === null ? 'paused' : 'playing']
     const wantsMore = () => !isClosed && (blocks.at(-1)?.atMs ?? 0) < untilMs
     while (wantsMore()) {
-      const { value, done } = await stream.next()
+      const { value, done } = await inTurn(nextBlock)
       if (done) return
       blocks.push(value)
       place()

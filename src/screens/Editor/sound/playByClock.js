@@ -8,11 +8,13 @@ import { heardSoundsAtom } from './state'
 const STEP_MS = { playing: 25, paused: 150 }
 
 // Only the next few sounds are made ready, so memory does not grow with the edit.
-const AHEAD_MS = 4000
+const AHEAD_MS = { playing: 4000, paused: 1500 }
+
+const motion = () => clock.isPlaying() ? 'playing' : 'paused'
 
 function soundsNear (sounds, nowMs) {
   const current = sounds.filter(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs)
-  const coming = sounds.filter(({ startMs }) => startMs > nowMs && startMs < nowMs + AHEAD_MS)
+  const coming = sounds.filter(({ startMs }) => startMs > nowMs && startMs < nowMs + AHEAD_MS[motion()])
   return [...current, ...coming.slice(0, SOUNDS_AHEAD)]
 }
 
@@ -29,7 +31,7 @@ export function playByClock (draftId) {
 
   function wait () {
     clearTimeout(timer)
-    timer = setTimeout(step, clock.isPlaying() ? STEP_MS.playing : STEP_MS.paused)
+    timer = setTimeout(step, STEP_MS[motion()])
   }
 
   function step () {

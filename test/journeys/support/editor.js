@@ -6,6 +6,7 @@ export const PX_PER_SECOND = 60
 
 const CARD_PITCH = 58
 const DRAG_STEPS = 6
+const REST_MS = 120
 const MIME_TYPES = { mp4: 'video/mp4', webm: 'video/webm', jpg: 'image/jpeg', png: 'image/png' }
 
 export const asFile = (name, buffer) => ({ name, buffer, mimeType: MIME_TYPES[name.split('.').at(-1)] ?? 'application/octet-stream' })
@@ -122,6 +123,8 @@ export async function drag (target, { x = 0, y = 0, afterDown, beforeUp }) {
     await pointer.move({ x: from.x + x * step / DRAG_STEPS, y: from.y + y * step / DRAG_STEPS })
   }
   await beforeUp?.()
+  // A finger that lifts at speed flings, and the browser spends the next tap on stopping that.
+  await target.page().waitForTimeout(REST_MS)
   await pointer.up()
 }
 

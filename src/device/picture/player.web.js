@@ -1,28 +1,30 @@
 import { Skia } from '@shopify/react-native-skia'
+import { FRAME_MS } from '@sotto/core/edit/format'
 import { openFrameReader } from './frameReader.web'
+import { scaleSample } from './scaler.web'
 
-/** The browser's player has no clock of its own to drift: it decodes ahead, and each cue picks the exact frame. */
+/** The browser's player has no clock of its own to drift: each cue picks the exact frame, and the next is made ready meanwhile. */
 export async function openPlayer (uri, { onChange, onError, retire }) {
   const reader = await openFrameReader(uri)
-  const canvas = new OffscreenCanvas(1, 1)
-  let wanted, reached, drawn
+  let wanted, reached, ready
   let isWorking = false
   let isReleased = false
 
   const isSettled = () => Boolean(reached) && ['ms', 'width', 'isPaused'].every((part) => reached[part] === wanted[part])
 
-  // Only as many pixels as will show go to the GPU. Fine scaling is slow, and shows only on a picture that stands still.
-  function draw (sample, cue) {
+  function dropUnshown () {
+    if (ready?.bitmap !== player.picture?.bitmap) ready.bitmap.close()
+  }
+
+  // Only as many pixels as will show go to the GPU.
+  async function prepare (cue) {
+    const sample = await reader.sampleAt(cue.ms)
+    if (isReleased) return
     const width = Math.min(sample.displayWidth, Math.ceil(cue.width))
-    if (sample === drawn?.sample && width === canvas.width && (drawn.isFine || !cue.isPaused)) return
-    const height = Math.ceil(width * sample.displayHeight / sample.displayWidth)
-    const context = Object.assign(canvas, { width, height }).getContext('2d')
-    context.imageSmoothingQuality = cue.isPaused ? 'medium' : 'low'
-    sample.draw(context, 0, 0, width, height)
-    const bitmap = canvas.transferToImageBitmap()
-    retirePicture()
-    player.picture = { image: Skia.Image.MakeImageFromNativeBuffer(bitmap), bitmap }
-    drawn = { sample, isFine: cue.isPaused }
+    if (sample === ready?.sample && width === ready.bitmap.width && (ready.isFine || !cue.isPaused)) return
+    const bitmap = await scaleSample(sample, width, cue.isPaused)
+    dropUnshown()
+    ready = { sample, bitmap, isFine: cue.isPaused }
   }
 
   function retirePicture () {
@@ -31,14 +33,28 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
     retire(() => picture?.bitmap.close())
   }
 
+  function show ({ bitmap }) {
+    if (bitmap === player.picture?.bitmap) return
+    retirePicture()
+    player.picture = { image: Skia.Image.MakeImageFromNativeBuffer(bitmap), bitmap }
+  }
+
   async function reach (cue) {
     isWorking = true
-    const sample = await reader.sampleAt(cue.ms)
-    if (isReleased) return reader.close()
-    draw(sample, cue)
+    await prepare(cue)
+    if (isReleased) return close()
+    show(ready)
     reached = cue
-    isWorking = false
     onChange()
+    if (cue.rate && isSettled() && !isReleased) await prepare({ ...cue, ms: cue.ms + FRAME_MS * cue.rate })
+    if (isReleased) return close()
+    isWorking = false
+    player.cue(wanted)
+  }
+
+  function close () {
+    dropUnshown()
+    return reader.close()
   }
 
   const player = {
@@ -51,7 +67,7 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
     release () {
       isReleased = true
       retirePicture()
-      return reader.close()
+      return close()
     }
   }
   return player

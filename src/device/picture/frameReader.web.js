@@ -6,13 +6,32 @@ const SHORT_STEP_SEC = 0.3
 
 const CLOSING_MS = 20
 
+const KEPT_FILES = 8
+
+const tracks = new Map()
+
+async function openTrack (uri) {
+  const { ALL_FORMATS, BlobSource, Input } = await import('mediabunny')
+  const source = new BlobSource(await (await fetch(uri)).blob(), { useStreamReader: false })
+  return new Input({ source, formats: ALL_FORMATS }).getPrimaryVideoTrack()
+}
+
+// Clips share files, and reading a file's index again at every cut makes garbage enough to stall the page.
+async function trackOf (uri) {
+  const track = tracks.get(uri) ?? await openTrack(uri)
+  tracks.delete(uri)
+  tracks.set(uri, track)
+  if (tracks.size > KEPT_FILES) tracks.delete(tracks.keys().next().value)
+  return track
+}
+
 /** Reads a video's frames with WebCodecs. Going forward keeps one decoder running; only a jump starts it again. */
 export async function openFrameReader (uri) {
-  const { ALL_FORMATS, BlobSource, EncodedPacketSink, Input, VideoSampleSink } = await import('mediabunny')
-  const input = new Input({ source: new BlobSource(await (await fetch(uri)).blob()), formats: ALL_FORMATS })
-  const track = await input.getPrimaryVideoTrack()
+  const { EncodedPacketSink, VideoSampleSink } = await import('mediabunny')
+  const track = await trackOf(uri)
   const firstSec = Math.max(0, await track.getFirstTimestamp())
   let samples, current, next
+  let isClosed = false
 
   async function stop () {
     current?.close()
@@ -37,6 +56,7 @@ export async function openFrameReader (uri) {
 
   async function decodeFrom (fromSec, sec) {
     await stop()
+    if (isClosed) throw new Error('The reader is closed')
     samples = new VideoSampleSink(track).samples(fromSec)
     await step()
     await step()
@@ -61,8 +81,8 @@ export async function openFrameReader (uri) {
       return await isOnTheWay(sec) ? advanceTo(sec).catch(() => restartAt(sec)) : restartAt(sec)
     },
     close () {
+      isClosed = true
       stop()
-      input.dispose()
       // mediabunny closes the decoder a moment later, and doesn't say when.
       return new Promise((resolve) => setTimeout(resolve, CLOSING_MS))
     }

@@ -3,10 +3,13 @@ import { SAMPLE_RATE } from '@sotto/core/edit/format'
 /** Drops H.264's SEI messages, where encoders and cameras name themselves. */
 export const WITHOUT_SEI = ['-bsf:v', 'filter_units=remove_types=6']
 
-/** superfast's search with veryfast's rate control. `stitchable` makes separate encodes share their headers. */
+/**
+ * superfast's search with veryfast's rate control. With so coarse a search, B-frames cost time and save no bytes.
+ * `stitchable` makes separate encodes share their headers.
+ */
 export const H264 = [
-  '-c:v', 'libx264', '-preset', 'superfast', '-crf', 22.5, '-sc_threshold', 0,
-  '-x264-params', 'stitchable=1:mbtree=1:rc-lookahead=10:b-adapt=0:weightp=0:weightb=0:partitions=none',
+  '-c:v', 'libx264', '-preset', 'superfast', '-crf', 23, '-sc_threshold', 0,
+  '-x264-params', 'stitchable=1:mbtree=1:rc-lookahead=5:bframes=0:weightp=0:partitions=none',
   '-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709', '-color_range', 'tv', '-chroma_sample_location', 'left',
   ...WITHOUT_SEI
 ]

@@ -56,7 +56,9 @@ export function drawClip (context, { slot: { clip }, playedMs }, count) {
     const source = picture.isStill ? openStill(graph, picture) : openVideo(graph, picture, { clip, part, playedMs })
     const pane = graph.pipe(source, [...conformPicture(picture, box, crop), ...look, ...drawn])
     const hidesAll = box.width === FRAME.width && box.height === FRAME.height && !picture.hasAlpha
-    return hidesAll ? pane : graph.pipe([under ?? graph.pipe(drawBackground(context), drawn), pane], [`overlay=${box.x}:${box.y}`])
+    // `xstack` only copies, where `overlay` blends every pixel.
+    const laying = picture.hasAlpha ? `overlay=${box.x}:${box.y}` : `xstack=layout=0_0|${box.x}_${box.y}`
+    return hidesAll ? pane : graph.pipe([under ?? graph.pipe(drawBackground(context), drawn), pane], [laying])
   }
   return graph.pipe(panes.reduce(drawPane, null), lasting(count))
 }

@@ -36,11 +36,12 @@ export async function writeSegments (file, offset, bytes) {
 export async function * readSegments (file, start = 0, end = file.size) {
   if (start >= end) return
   const last = segmentAt(end - 1)
+  const lengthFrom = (index) => Math.min(SEGMENTS_PER_READ, last - index + 1) * STORED_SEGMENT_BYTES
+  const buffer = Buffer.allocUnsafe(lengthFrom(segmentAt(start)))
   const handle = await open(file.path)
   try {
     for (let index = segmentAt(start); index <= last;) {
-      const buffer = Buffer.allocUnsafe(Math.min(SEGMENTS_PER_READ, last - index + 1) * STORED_SEGMENT_BYTES)
-      const { bytesRead } = await handle.read({ buffer, position: index * STORED_SEGMENT_BYTES })
+      const { bytesRead } = await handle.read({ buffer, length: lengthFrom(index), position: index * STORED_SEGMENT_BYTES })
       if (!bytesRead) throw new Error('A stored file is shorter than its record')
       for (const sealed of slices(buffer.subarray(0, bytesRead), STORED_SEGMENT_BYTES)) {
         const offset = index * SEGMENT_BYTES

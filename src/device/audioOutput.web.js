@@ -15,8 +15,8 @@ const VOLUME_EASING_SEC = 0.015
 const LIMITER = { threshold: -2, knee: 0, ratio: 20, attack: 0.002, release: 0.1 }
 const LIMITER_DELAY_SEC = 0.006
 
-// Sounds wait their turn, so one that a seek has already left behind never starts a decoder.
-const inTurn = pLimit(6)
+// Sounds wait their turn, so Play does not stall the picture, and one that a seek has left behind never starts a decoder.
+const inTurn = pLimit(2)
 
 const endOf = ({ atMs, buffer }) => atMs + buffer.duration * 1000
 

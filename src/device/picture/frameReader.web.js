@@ -12,7 +12,7 @@ const tracks = new Map()
 
 async function openTrack (uri) {
   const { ALL_FORMATS, BlobSource, Input } = await import('mediabunny')
-  const source = new BlobSource(await (await fetch(uri)).blob(), { useStreamReader: false })
+  const source = new BlobSource(await (await fetch(uri)).blob())
   return new Input({ source, formats: ALL_FORMATS }).getPrimaryVideoTrack()
 }
 

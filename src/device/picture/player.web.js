@@ -10,7 +10,7 @@ export async function openPlayer (uri, { onChange, onError, retire }) {
   let isWorking = false
   let isReleased = false
 
-  const isSettled = () => Boolean(reached) && ['ms', 'width', 'isPaused'].every((part) => reached[part] === wanted[part])
+  const isSettled = () => Boolean(reached) && ['ms', 'rate', 'width', 'isPaused'].every((part) => reached[part] === wanted[part])
 
   function dropUnshown () {
     if (ready?.bitmap !== player.picture?.bitmap) ready.bitmap.close()

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useColumnWidth } from '../hooks/useColumnWidth'
 import { durationAtom } from '../state'
@@ -24,4 +24,7 @@ export function Sticky ({ box: { left, width }, style, children }) {
   return <Animated.View style={[style, stuck]}>{children}</Animated.View>
 }
 
-const styles = StyleSheet.create({ layer: { position: 'absolute', top: 0, bottom: 0, left: '50%' } })
+const styles = StyleSheet.create({
+  // Told that the layer will move, a browser slides its pixels and doesn't paint them again on every frame.
+  layer: { position: 'absolute', top: 0, bottom: 0, left: '50%', ...Platform.select({ web: { willChange: 'transform' } }) }
+})

@@ -11,7 +11,7 @@ import { clock, durationAtom } from '../state'
 export const SCALE = { min: 0.06 / 32, first: 0.06, max: 0.06 * 16 }
 export const ZOOM_STEP = 2
 
-const PAGE_PX = 160
+const PAGE_PX = 64
 const GLIDE = { duration: 160 }
 
 export const scaleAtom = atom(SCALE.first)

@@ -4,10 +4,6 @@ import { atomWithStorage, createJSONStorage, unwrap } from 'jotai/utils'
 
 export const store = getDefaultStore()
 
-/** A setting that the device remembers. */
-export const preferenceAtom = (name, initial) =>
-  unwrap(atomWithStorage(`preference/${name}`, initial, createJSONStorage(() => AsyncStorage)), (last) => last ?? initial)
-
 export const servicesAtom = atom(null)
 
 /** `{ userId, token, isConfirmed }`, or null when signed out. A new identity is confirmed by its check words. */
@@ -15,7 +11,8 @@ export const sessionAtom = atom(null)
 
 export const isReachableAtom = atom(true)
 
-export const themeChoiceAtom = preferenceAtom('theme', 'system')
+export const themeChoiceAtom =
+  unwrap(atomWithStorage('preference/theme', 'system', createJSONStorage(() => AsyncStorage)), (last) => last ?? 'system')
 
 export const isMutedAtom = atom(true)
 

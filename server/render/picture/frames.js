@@ -1,7 +1,7 @@
 import { FPS } from '@sotto/core/edit/format'
 
 /** Numbers frames from zero, one tick each. */
-export const RENUMBER = [`settb=1/${FPS}`, 'setpts=N']
+const RENUMBER = [`settb=1/${FPS}`, 'setpts=N']
 
 export const HOLD = 'tpad=stop=-1:stop_mode=clone'
 

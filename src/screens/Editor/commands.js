@@ -11,7 +11,7 @@ import { applyEdit, clock, closeSheet, commitEdit, projectAtom, select, selectio
 
 export const TRIMMED_TO_FIT = `${EDIT_LIMITS.durationMs.message}, so the clip was trimmed to fit`
 
-export const hasTimeline = ({ kind, clips }) => kind === 'vibe' && clips.length > 0
+const hasTimeline = ({ kind, clips }) => kind === 'vibe' && clips.length > 0
 
 export function togglePlay () {
   if (clock.isPlaying()) clock.pause()

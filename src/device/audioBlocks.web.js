@@ -42,8 +42,13 @@ function * silence (frames) {
 }
 
 function interleaved (buffer, from, to) {
-  const sides = stereoOf(buffer)
-  return new Float32Array(2 * (to - from)).map((_, at) => sides[at & 1][from + (at >> 1)])
+  const [left, right] = stereoOf(buffer)
+  const samples = new Float32Array(2 * (to - from))
+  for (let at = from; at < to; at++) {
+    samples[2 * (at - from)] = left[at]
+    samples[2 * (at - from) + 1] = right[at]
+  }
+  return samples
 }
 
 /** Exactly `lengthSec` of stereo samples, with silence where the track has none. */

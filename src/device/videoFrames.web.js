@@ -1,14 +1,17 @@
 import { openFrameReader } from './picture/frameReader.web'
+import { scaleSample } from './picture/scaler.web'
 import { withSpareDecoder } from './spareDecoder'
 
 const SHORT_SIDE = 160
 
-/** `draw(context, ...box)` paints a picture of this size into a small one. */
-function shrink (width, height, draw) {
-  const scale = Math.min(1, SHORT_SIDE / Math.min(width, height))
-  const canvas = Object.assign(document.createElement('canvas'), { width: width * scale, height: height * scale })
+const shrinkageOf = (width, height) => Math.min(1, SHORT_SIDE / Math.min(width, height))
+
+function stillOf (bitmap) {
+  const scale = shrinkageOf(bitmap.width, bitmap.height)
+  const canvas = Object.assign(document.createElement('canvas'), { width: bitmap.width * scale, height: bitmap.height * scale })
   const context = Object.assign(canvas.getContext('2d', { willReadFrequently: true }), { imageSmoothingQuality: 'medium' })
-  draw(context, 0, 0, canvas.width, canvas.height)
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height)
+  bitmap.close()
   return canvas.toDataURL('image/jpeg', 0.75)
 }
 
@@ -17,15 +20,11 @@ export const frameUri = (uri, ms) => withSpareDecoder(async () => {
   const reader = await openFrameReader(uri)
   try {
     const sample = await reader.sampleAt(ms)
-    return shrink(sample.displayWidth, sample.displayHeight, (...place) => sample.draw(...place))
+    const width = Math.ceil(sample.displayWidth * shrinkageOf(sample.displayWidth, sample.displayHeight))
+    return stillOf(await scaleSample(sample, width, true))
   } finally {
     await reader.close()
   }
 })
 
-export async function photoStillUri (uri) {
-  const photo = await createImageBitmap(await (await fetch(uri)).blob())
-  const still = shrink(photo.width, photo.height, (context, ...box) => context.drawImage(photo, ...box))
-  photo.close()
-  return still
-}
+export const photoStillUri = async (uri) => stillOf(await createImageBitmap(await (await fetch(uri)).blob()))

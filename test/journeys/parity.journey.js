@@ -13,9 +13,9 @@ import { randomUUID } from 'node:crypto'
 import sharp from 'sharp'
 import { download, publishPost, upload } from '../../dev/apiClient.js'
 import { decodeImage, decodePicture } from '../helpers/decode.js'
-import { generate, lavfi } from '../helpers/footage.js'
+import { generate, lavfi, withMatrix } from '../helpers/footage.js'
 import { numberOn } from '../helpers/numberedClip.js'
-import { tool } from './support/editor.js'
+import { seekTo, tool } from './support/editor.js'
 import { button, expect, test } from './support/fixtures.js'
 import { expectParity, reportParity } from './support/parity.js'
 import { publishFromComposer, publishFromEditor } from './support/posting.js'
@@ -118,6 +118,23 @@ test('every filter, on a background colour, is posted as its preview showed it',
     results.push(expectParity(`${filter} filter`, preview, frames[0]))
   }
   reportParity(results)
+})
+
+test('turned and mirrored clips are posted as their preview showed them', async ({ server, openApp }) => {
+  const member = await server.member()
+  const [page, { bytes }] = await Promise.all([openApp(member), numberedAsset({ seconds: 0.1, width: 640, height: 360 })])
+  const matrices = [[0, 1, -1, 0], [-1, 0, 0, -1], [0, -1, 1, 0], [-1, 0, 0, 1], [0, 1, 1, 0]]
+  const sizeOf = ([across]) => across ? { width: 640, height: 360 } : { width: 360, height: 640 }
+  const clips = matrices.map((matrix) => ({ asset: assetFrom(withMatrix(bytes, matrix), { ...sizeOf(matrix), durationMs: 100 }) }))
+  await openProject(page, member, projectOf(clips))
+
+  const previews = []
+  for (const index of matrices.keys()) {
+    await seekTo(page, index / 10)
+    previews.push(await previewPicture(page))
+  }
+  const { frameAt } = await decodePicture((await publishFromEditor(page, member)).bytes, previews[0])
+  reportParity(previews.map((preview, index) => expectParity(`matrix ${matrices[index]}`, preview, frameAt(100 * index + 1))))
 })
 
 test('a photo is posted as its preview showed it', async ({ server, openApp }) => {

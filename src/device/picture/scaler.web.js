@@ -21,11 +21,12 @@ onmessage = ({ data, ports: [reply] }) => scale(data)
 const WORKERS = 2
 
 const address = URL.createObjectURL(new Blob([WORKER_SOURCE], { type: 'text/javascript' }))
-const scalers = Array.from({ length: WORKERS }, () => ({ worker: new Worker(address), waiting: 0 }))
+const scalers = Array.from({ length: WORKERS }, () => ({ waiting: 0 }))
 
 /** An upright bitmap of a mediabunny sample, `width` wide. Fine scaling is slow, and shows only on a picture that stands still. */
 export async function scaleSample (sample, width, isFine) {
   const [scaler] = scalers.sort((one, other) => one.waiting - other.waiting)
+  scaler.worker ??= new Worker(address)
   const { port1, port2 } = new MessageChannel()
   const { rotation, flip, displayWidth, displayHeight } = sample
   const frame = sample.toVideoFrame()

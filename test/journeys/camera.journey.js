@@ -60,8 +60,11 @@ test('acceptance check 11: a denied camera is explained, with "Open settings"', 
   await button(page, 'Try again').click()
   await expect(page.getByText('Sotto needs the microphone')).toBeVisible()
   await page.context().grantPermissions(['camera', 'microphone'])
-  await button(page, 'Try again').click()
-  await expect(button(page, 'Record')).toBeEnabled()
+  // The Camera looks again just after a refusal, so it may notice this grant before the button is tapped.
+  await expect(async () => {
+    if (await button(page, 'Try again').isVisible()) await button(page, 'Try again').click({ timeout: 3000 })
+    await expect(button(page, 'Record')).toBeEnabled()
+  }).toPass({ timeout: 60_000 })
 })
 
 /** Points the camera at the duet's source on screen, so that a recording which lines up shows the same picture as the source. */

@@ -14,6 +14,8 @@ export const MEDIA_LIMITS = {
   voiceMessageMs: { max: 300_000, message: 'Voice messages can last up to 5 minutes' }
 }
 
+export const UNREADABLE = 'This file is damaged, or isn’t a video, photo or sound that Sotto can open'
+
 export const EDIT_LIMITS = {
   durationMs: { max: 180_000, message: 'A Vibe can last up to 3 minutes' },
   clips: { min: 1, max: 60, message: 'A Vibe has 1 to 60 clips' },

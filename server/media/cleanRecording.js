@@ -1,11 +1,11 @@
 import { FPS, FRAME } from '@sotto/core/edit/format'
-import { assertWithin, MEDIA_LIMITS, Refusal } from '@sotto/core/limits'
+import { assertWithin, MEDIA_LIMITS, Refusal, UNREADABLE } from '@sotto/core/limits'
 import { AS_RGB, conformPicture, conformSound, COUNTING_SAMPLES, isWideColor } from './conform.js'
 import { AAC, AAC_FIRST_PACKET_SEC, H264, WITHOUT_SEI } from './encoders.js'
 import { ffmpeg, inputArgs, PIPED_MP4 } from './ffmpeg.js'
 import { thumbnailJpeg } from './images.js'
 import { readTrack, writeMp4 } from './mp4.js'
-import { NO_PICTURE, NO_SOUND, UNREADABLE } from './probe.js'
+import { NO_PICTURE, NO_SOUND } from './probe.js'
 
 // A recorder that is stopped at the limit runs a little over it.
 const VOICE_GRACE_MS = 1000

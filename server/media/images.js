@@ -1,8 +1,7 @@
-import { assertWithin, MEDIA_LIMITS, Refusal } from '@sotto/core/limits'
+import { assertWithin, MEDIA_LIMITS, Refusal, UNREADABLE } from '@sotto/core/limits'
 import { once } from 'node:events'
 import { Worker } from 'node:worker_threads'
 import sharp from 'sharp'
-import { UNREADABLE } from './probe.js'
 
 const THUMBNAIL_SIDE = 1280
 const JPEG_START_BYTES = 2

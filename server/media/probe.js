@@ -1,9 +1,8 @@
-import { assertWithin, MEDIA_LIMITS, Refusal } from '@sotto/core/limits'
+import { assertWithin, MEDIA_LIMITS, Refusal, UNREADABLE } from '@sotto/core/limits'
 import { sum } from '@sotto/core/numbers'
 import { FfmpegError, ffprobe, inputArgs } from './ffmpeg.js'
 import { isHdr, toneTableFor } from './toneMap.js'
 
-export const UNREADABLE = 'This file is damaged, or isn’t a video, photo or sound that Sotto can open'
 export const NO_PICTURE = 'This file has no picture'
 export const NO_SOUND = 'This file has no sound'
 

@@ -1,3 +1,4 @@
+import { PEAKS_PER_SECOND } from '@sotto/core/edit/levels'
 import { LOUDNESS } from '@sotto/core/edit/mix'
 import { SetupError } from '../setupError.js'
 import { encodeLoop, padToWholePackets } from './encodeLoop.js'
@@ -7,7 +8,6 @@ const SILENT_LUFS = -70
 const TOLERANCE_LU = 0.25
 const PEAK_MARGIN_DB = 0.7
 const PASSES = 8
-const PEAKS_PER_SECOND = 20
 
 // Limiting takes loudness away and encoding adds peaks, so each pass corrects by what the last one measured.
 async function encodeLevelled (samples) {

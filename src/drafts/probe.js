@@ -1,9 +1,8 @@
-import { assertWithin, MEDIA_LIMITS, Refusal, UPLOAD_LIMITS } from '@sotto/core/limits'
+import { assertWithin, MEDIA_LIMITS, Refusal, UNREADABLE, UPLOAD_LIMITS } from '@sotto/core/limits'
 import { imageMeta } from 'image-meta'
 import { fileSize, readPart } from '../device/files'
 import { openMedia } from '../device/mediaInput'
 
-const NOT_MEDIA = 'This file is damaged, or isn’t a video, photo or sound that Sotto can open'
 const PHOTO_FORMATS = ['jpg', 'png', 'webp', 'gif', 'heic', 'avif']
 const HEIF_FORMATS = ['heic', 'avif']
 const FIRST_SIDEWAYS_ORIENTATION = 5
@@ -19,7 +18,7 @@ function isHeifSideways (bytes) {
 async function probePhoto (path) {
   const bytes = await readPart(path, 0, Math.min(await fileSize(path), UPLOAD_LIMITS.image.max))
   const { type, width, height, orientation } = imageMeta(bytes)
-  if (!PHOTO_FORMATS.includes(type) || !(width * height > 0)) throw new Refusal(NOT_MEDIA)
+  if (!PHOTO_FORMATS.includes(type) || !(width * height > 0)) throw new Refusal(UNREADABLE)
   const isSideways = HEIF_FORMATS.includes(type) ? isHeifSideways(bytes) : orientation >= FIRST_SIDEWAYS_ORIENTATION
   return { type: 'image', hasAudio: false, ...(isSideways ? { width: height, height: width } : { width, height }) }
 }
@@ -39,7 +38,7 @@ async function probeTracks (path) {
   try {
     const video = await movieAmong(await input.getVideoTracks())
     const [audio] = await input.getAudioTracks()
-    if (!video && !audio) throw new Refusal(NOT_MEDIA)
+    if (!video && !audio) throw new Refusal(UNREADABLE)
     const size = video && { width: await video.getDisplayWidth(), height: await video.getDisplayHeight() }
     return { type: video ? 'video' : 'audio', durationMs: await lengthMsOf(video ?? audio), hasAudio: Boolean(audio), ...size }
   } finally {
@@ -50,9 +49,9 @@ async function probeTracks (path) {
 /** What a kept file holds, by its bytes and not its name. Nothing is decoded, so any codec will do. Sizes are upright. */
 export async function probeFile (path) {
   const facts = await probePhoto(path).catch(() => probeTracks(path)).catch((cause) => {
-    throw new Refusal(NOT_MEDIA, { cause })
+    throw new Refusal(UNREADABLE, { cause })
   })
-  if (facts.durationMs <= 0) throw new Refusal(NOT_MEDIA)
+  if (facts.durationMs <= 0) throw new Refusal(UNREADABLE)
   if (facts.type === 'image') assertWithin(MEDIA_LIMITS.photoPixels, facts.width * facts.height)
   if (facts.type === 'video') assertWithin(MEDIA_LIMITS.videoSide, Math.max(facts.width, facts.height))
   return facts

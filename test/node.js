@@ -7,5 +7,7 @@ const files = ['core', 'server', 'test/system']
   .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => path.join(folder, file)))
   .filter((file) => file.endsWith('.test.js') && !file.includes('node_modules'))
 
-const { status } = spawnSync(process.execPath, ['--test', '--test-reporter=spec', '--test-concurrency=2', ...files], { stdio: 'inherit' })
+const OPTIONS = ['--test-reporter=spec', '--test-concurrency=2', '--test-timeout=600000']
+
+const { status } = spawnSync(process.execPath, ['--test', ...OPTIONS, ...files], { stdio: 'inherit' })
 process.exitCode = status ?? 1

@@ -10,7 +10,12 @@ async function watch ({ src, secs, frameSec }) {
     player.addEventListener(event, resolve, { once: true })
     player.onerror = () => reject(new Error(player.error.message))
   })
-  const nextFrameSec = () => new Promise((resolve) => player.requestVideoFrameCallback((_, { mediaTime }) => resolve(mediaTime)))
+  function shownSec () {
+    const frame = new globalThis.VideoFrame(player)
+    const sec = frame.timestamp / 1e6
+    frame.close()
+    return sec
+  }
   Object.assign(player, { src, muted: true })
   player.playbackRate = 2
   await Promise.all([until('ended'), player.play()])
@@ -18,7 +23,9 @@ async function watch ({ src, secs, frameSec }) {
   const pictures = []
   for (const sec of secs) {
     player.currentTime = sec
-    while (Math.abs(sec - await nextFrameSec()) > frameSec);
+    await until('seeked')
+    // The new frame can reach the screen a moment after the event.
+    for (let tries = 500; tries && Math.abs(sec - shownSec()) > frameSec; tries--) await new Promise((resolve) => setTimeout(resolve, 10))
     canvas.getContext('2d').drawImage(player, 0, 0, canvas.width, canvas.height)
     pictures.push(canvas.toDataURL().split(',')[1])
   }

@@ -3,6 +3,9 @@ export const FPS = 30
 export const FRAME_MS = 1000 / FPS
 export const SAMPLE_RATE = 48_000
 
+/** Trims and WebM timestamps are rounded to milliseconds, so times this close are the same time. */
+export const SAME_TIME_MS = 0.51
+
 const PHOTO_LONG_SIDE = 2560
 
 export const nearestFrame = (ms) => Math.round(ms * FPS / 1000 + 1e-9)

@@ -3,12 +3,14 @@ import { PEAKS_PER_SECOND } from './levels.js'
 
 /* Integrated loudness as ITU-R BS.1770 defines it: K-weighted, in overlapping 400 ms blocks, gated twice. */
 
-const ABSOLUTE_GATE_LUFS = -70
+export const ABSOLUTE_GATE_LUFS = -70
 const RELATIVE_GATE_LU = -10
 const STEPS_PER_BLOCK = 0.4 * PEAKS_PER_SECOND
 
 const SHELF = { hz: 1681.97, q: 0.70718, gain: 1.58486 }
 const HIGH_PASS = { hz: 38.135, q: 0.50033 }
+// Keeps a filter's decay through silence out of the subnormal numbers, which are very slow.
+const FLOOR = 1e-20
 
 const lufsOf = (power) => -0.691 + 10 * Math.log10(power)
 const mean = (values) => sum(values) / values.length
@@ -28,17 +30,41 @@ function kWeighting (rate) {
   ]
 }
 
-function filtered (samples, [b0, b1, b2, a1, a2]) {
-  const output = new Float32Array(samples.length)
-  let [first, second] = [0, 0]
-  for (let index = 0; index < samples.length; index++) {
-    const x = samples[index]
-    const y = b0 * x + first
-    first = b1 * x - a1 * y + second
-    second = b2 * x - a2 * y
-    output[index] = y
+/** Runs every `stride`th sample of a stretch through both filters, whose `memory` carries on to the next stretch. */
+function weigh (samples, stride, terms, memory) {
+  const [b0, b1, b2, a1, a2, d0, d1, d2, c1, c2] = terms
+  let shelf1 = memory[0]
+  let shelf2 = memory[1]
+  let pass1 = memory[2]
+  let pass2 = memory[3]
+  let energy = 0
+  let peak = 0
+  for (let at = 0; at < samples.length; at += stride) {
+    const sample = samples[at]
+    const shelved = b0 * sample + shelf1
+    shelf1 = b1 * sample + shelf2 - a1 * shelved
+    shelf2 = b2 * sample + FLOOR - a2 * shelved
+    const passed = d0 * shelved + pass1
+    pass1 = d1 * shelved + pass2 - c1 * passed
+    pass2 = d2 * shelved + FLOOR - c2 * passed
+    energy += passed * passed
+    if (sample * sample > peak * peak) peak = Math.abs(sample)
   }
-  return output
+  memory.set([shelf1, shelf2, pass1, pass2])
+  return { power: energy / Math.ceil(samples.length / stride), peak }
+}
+
+/**
+ * Gives a function that takes a sound step by step, as the samples of its `sides`, and tells each step's weighted
+ * `power` and its `peak`. One side counts as both. A `stride` of two reads sides that are interleaved.
+ */
+export function createMeter (rate, stride = 1) {
+  const terms = Float64Array.from(kWeighting(rate).flat())
+  const memories = [new Float64Array(4), new Float64Array(4)]
+  return (sides) => {
+    const each = sides.map((samples, side) => weigh(samples, stride, terms, memories[side]))
+    return { power: 2 * mean(each.map(({ power }) => power)), peak: Math.max(...each.map(({ peak }) => peak)) }
+  }
 }
 
 /** An AudioBuffer's left and right as a Vibe plays them: mono at full level in both, 5.1 folded down. */
@@ -48,23 +74,13 @@ export function stereoOf (buffer) {
   return [left, right].map((front, side) => front.map((sample, at) => sample + Math.SQRT1_2 * (centre[at] + rear[side][at])))
 }
 
-/** The weighted `power` and the `peak` of each twentieth of a second in an AudioBuffer. */
+/** The steps of an AudioBuffer, each a twentieth of a second. */
 export function stepsOf (buffer) {
   const size = buffer.sampleRate / PEAKS_PER_SECOND
-  const steps = Array.from({ length: Math.ceil(buffer.length / size) }, () => ({ power: 0, peak: 0 }))
-  const sides = new Set(stereoOf(buffer))
-  for (const samples of sides) {
-    const weighted = kWeighting(buffer.sampleRate).reduce(filtered, samples)
-    steps.forEach((step, index) => {
-      let [energy, peak] = [0, step.peak]
-      for (let at = index * size, end = Math.min(at + size, samples.length); at < end; at++) {
-        energy += weighted[at] * weighted[at]
-        if (samples[at] * samples[at] > peak * peak) peak = Math.abs(samples[at])
-      }
-      Object.assign(step, { peak, power: step.power + energy / size * 2 / sides.size })
-    })
-  }
-  return steps
+  const sides = [...new Set(stereoOf(buffer))]
+  const measure = createMeter(buffer.sampleRate)
+  const stepAt = (index) => measure(sides.map((samples) => samples.subarray(index * size, (index + 1) * size)))
+  return Array.from({ length: Math.ceil(buffer.length / size) }, (_, index) => stepAt(index))
 }
 
 export function loudnessOf (steps) {

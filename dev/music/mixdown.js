@@ -1,11 +1,13 @@
 import { SAMPLE_RATE } from '@sotto/core/edit/format'
+import { loudnessOf } from '@sotto/core/edit/loudness'
 import { gainOfDb } from '@sotto/core/edit/mix'
 import { execFile } from 'node:child_process'
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
-import { bytesOf, CHANNELS, decodeFile, measureLoudness } from '../../server/music/pcm.js'
+import { CHANNELS, decodeFile } from '../../server/music/pcm.js'
+import { stepsIn } from '../../server/render/sound/samples.js'
 import { beatCountOf, perform } from './perform.js'
 
 const SOUNDFONT = process.env.SOUNDFONT ?? '/usr/share/sounds/sf3/FluidR3Mono_GM.sf3'
@@ -39,7 +41,7 @@ export async function mixdown (score) {
   const loop = new Float32Array(Math.round(beatCountOf(score) * 60 / score.bpm * SAMPLE_RATE) * CHANNELS)
   for (const part of score.parts) {
     const samples = await synthesise(score, part)
-    const { lufs } = await measureLoudness(bytesOf(samples))
+    const lufs = loudnessOf(await stepsIn(samples))
     const gain = gainOfDb(PART_LUFS + part.mix.db - lufs)
     samples.forEach((sample, index) => { loop[index % loop.length] += sample * gain })
   }

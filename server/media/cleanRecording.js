@@ -33,7 +33,7 @@ function reducedSize ({ width, height }) {
 
 const durationOf = ({ lengthSec }) => Number(lengthSec.toFixed(3))
 
-const trackArgs = ({ url, index }) => ['-copyts', '-noautorotate', ...inputArgs(url), '-map', `0:${index}`]
+const trackArgs = ({ url, index }) => ['-copyts', '-noautorotate', ...inputArgs({ url }), '-map', `0:${index}`]
 
 const pictureFilters = (video) => ['setpts=PTS-STARTPTS', `fps=${FPS}`, ...conformPicture(video, reducedSize(video))].join()
 

@@ -42,8 +42,12 @@ export const ffmpeg = (args, options) => run('ffmpeg', ['-nostdin', '-hide_banne
 
 export const ffprobe = (args, options) => run('ffprobe', ['-v', 'error', ...args], options)
 
-/** Opens one gateway address as an ordinary container, which can name no other file. */
-export const inputArgs = (url) => ['-protocol_whitelist', 'http,tcp', '-format_whitelist', CONTAINERS, '-i', url]
+/** Opens a track's gateway address as an ordinary container, which can name no other file. */
+export const inputArgs = ({ url, opensByHeader }) => [
+  // Left to itself, FFmpeg decodes the first frames of every track on opening a file.
+  ...opensByHeader ? ['-probesize', 32, '-f', 'mov'] : [],
+  '-protocol_whitelist', 'http,tcp', '-format_whitelist', CONTAINERS, '-i', url
+]
 
 /** Opens a source from a keyframe at or before `seekSec`, or from its start, keeping its own timestamps. */
 export const seekArgs = (seekSec) => seekSec > 0 ? ['-seek_timestamp', 1, '-noaccurate_seek', '-ss', seekSec.toFixed(6)] : []

@@ -4,22 +4,24 @@ import { rm, writeFile } from 'node:fs/promises'
 import { createServer } from 'node:http'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
+import { createPlainCache } from './plainCache.js'
 import { rangeAnswer } from './ranges.js'
-import { readSegments } from './segments.js'
 
 /**
  * Lets FFmpeg read encrypted files, and bytes in memory, with no plain copy on disk. `work` gets
- * `urlOfFile` and `urlOfBytes`, whose secret loopback addresses last until it ends.
+ * `urlOfFile` and `urlOfBytes`, whose secret loopback addresses last until it ends, and `bytesOf` for its own reads.
  */
 export async function withGateway (work) {
   const shared = new Map()
   const tablePaths = []
+  const readPlain = createPlainCache()
   let storeFault
 
   async function * readStored (file, start, end) {
     try {
-      yield * readSegments(file, start, end)
+      yield * readPlain(file, start, end)
     } catch (error) {
       storeFault = error
       throw error
@@ -54,6 +56,7 @@ export async function withGateway (work) {
   return work({
     urlOfFile: (file) => share(file.size, (start, end) => readStored(file, start, end)),
     urlOfBytes: (bytes) => share(bytes.length, (start, end) => [bytes.subarray(start, end)]),
+    bytesOf: async (file, start, end) => Buffer.concat(await Readable.from(readStored(file, start, end)).toArray()),
     pathOfColorTable
   }).finally(async () => {
     server.close()

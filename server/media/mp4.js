@@ -1,13 +1,12 @@
 import {
-  BufferSource, BufferTarget, CustomSource, EncodedAudioPacketSource, EncodedPacketSink, EncodedVideoPacketSource,
-  Input, MP4, Mp4OutputFormat, Output
+  BufferSource, BufferTarget, EncodedAudioPacketSource, EncodedPacketSink, EncodedVideoPacketSource, Input, MP4, Mp4OutputFormat, Output
 } from 'mediabunny'
 import { setImmediate } from 'node:timers/promises'
-import { readFileBytes } from './store.js'
 
 const PACKETS_PER_TURN = 500
 
-async function collect (packets) {
+/** Gathers packets without holding up the event loop. */
+export async function collect (packets) {
   const collected = []
   for await (const packet of packets) {
     if (collected.push(packet) % PACKETS_PER_TURN === 0) await setImmediate()
@@ -23,20 +22,6 @@ export async function readTrack (bytes, firstSec = 0) {
     config: packets.length ? await track.getDecoderConfig() : null,
     packets: packets.map((packet) => packet.clone({ timestamp: packet.timestamp - packets[0].timestamp + firstSec }))
   }
-}
-
-/** A stored MP4's picture: its decoder `config`, and `readGop(sec)` for the packets of the GOP that holds a time. */
-export async function openStoredVideo (file) {
-  const read = (start, end) => readFileBytes(file, start, end)
-  const source = new CustomSource({ getSize: () => file.size, read, prefetchProfile: 'network' })
-  const track = await new Input({ source, formats: [MP4] }).getPrimaryVideoTrack()
-  const sink = new EncodedPacketSink(track)
-
-  async function readGop (sec) {
-    const keyframe = await sink.getKeyPacket(sec)
-    return collect(sink.packets(keyframe, await sink.getNextKeyPacket(keyframe) ?? undefined))
-  }
-  return { config: await track.getDecoderConfig(), readGop }
 }
 
 async function feed (source, { config, packets }) {

@@ -7,14 +7,15 @@ export const NO_PICTURE = 'This file has no picture'
 export const NO_SOUND = 'This file has no sound'
 
 const CUT_SHORT = 'This file is incomplete: its end is missing'
+const DOLBY_ONLY = 'This video shows its true colours only in Dolby Vision. Export it as HLG, HDR10 or SDR'
 const FORGIVEN_SEC = 0.1
 
 const FIELDS = [
   'stream=index,codec_type,codec_name,codec_tag_string,profile,time_base,start_time,sample_fmt,channels,' +
-    'width,height,sample_aspect_ratio,pix_fmt,color_range,color_space,color_transfer,color_primaries',
+    'width,height,has_b_frames,sample_aspect_ratio,pix_fmt,color_range,color_space,color_transfer,color_primaries',
   'stream_disposition=attached_pic',
-  'stream_side_data=displaymatrix',
-  'format=duration',
+  'stream_side_data=displaymatrix,dv_profile',
+  'format=duration,format_name',
   'packet=stream_index,pts,dts,duration,flags'
 ].join(':')
 
@@ -26,13 +27,15 @@ function ratioOf (text = '') {
 const isHidden = (packet) => packet.flags.includes('D')
 
 /** A stream with its packets' times in seconds, in the order shown. An edit list hides some of them. */
-function trackOf (stream, allPackets) {
+function trackOf (stream, allPackets, format) {
   const tick = ratioOf(stream.time_base)
   const packets = allPackets.filter((packet) => packet.stream_index === stream.index)
     .map(({ pts, dts, duration = 0, flags }) => ({ sec: (pts ?? dts) * tick, lengthSec: duration * tick, flags }))
     .filter((packet) => Number.isFinite(packet.sec))
     .sort((one, other) => one.sec - other.sec)
-  return { stream, packets, shown: packets.filter((packet) => !isHidden(packet)) }
+  // An MP4's header says all that a decoder needs, except how far frames are reordered.
+  const opensByHeader = format.format_name.startsWith('mov') && !stream.has_b_frames
+  return { stream, packets, opensByHeader, shown: packets.filter((packet) => !isHidden(packet)) }
 }
 
 function endOf ({ shown }) {
@@ -42,6 +45,7 @@ function endOf ({ shown }) {
 
 const describe = (track, startSec) => ({
   index: track.stream.index,
+  opensByHeader: track.opensByHeader,
   tag: track.stream.codec_tag_string,
   profile: track.stream.profile,
   startSec,
@@ -71,6 +75,8 @@ async function videoOf (track, gateway) {
   const { stream } = track
   assertWithin(MEDIA_LIMITS.videoSide, Math.max(stream.width, stream.height))
   if (!stream.width || !stream.pix_fmt) throw new Refusal(UNREADABLE)
+  // Phones record a picture that any player can show under their Dolby Vision; profile 5 has none.
+  if (stream.side_data_list?.some((data) => data.dv_profile === 5)) throw new Refusal(DOLBY_ONLY)
   const turn = turnOf(stream)
   const stretch = ratioOf(stream.sample_aspect_ratio)
   const sides = [Math.max(1, Math.round(stream.width * stretch)), stream.height]
@@ -96,11 +102,11 @@ export function refuseUnreadable (error) {
 }
 
 async function readTracks (url, signal) {
-  const args = ['-of', 'json=c=1', '-show_entries', FIELDS, ...inputArgs(url)]
+  const args = ['-of', 'json=c=1', '-show_entries', FIELDS, ...inputArgs({ url })]
   const { bytes, log } = await ffprobe(args, { signal }).catch(refuseUnreadable)
   const { format, streams = [], packets = [] } = JSON.parse(bytes)
   const tracks = streams.filter((stream) => stream.codec_name && !stream.disposition.attached_pic)
-    .map((stream) => trackOf(stream, packets))
+    .map((stream) => trackOf(stream, packets, format))
     .filter((track) => track.shown.length)
   // A browser's WebM may stop mid-packet too, but its header promises no length.
   const breaksPromise = log.includes('File ended prematurely') && tracks.every((track) => endOf(track) < format.duration - FORGIVEN_SEC)

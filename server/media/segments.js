@@ -6,6 +6,7 @@ export const SEGMENT_BYTES = 64 * 1024
 
 const STORED_SEGMENT_BYTES = SEGMENT_BYTES + SEAL_OVERHEAD
 const SEGMENTS_PER_READ = 16
+const SEGMENTS_PER_WRITE = 64
 
 const segmentAt = (offset) => Math.floor(offset / SEGMENT_BYTES)
 
@@ -15,17 +16,22 @@ function * slices (bytes, size) {
   for (let start = 0; start < bytes.length; start += size) yield bytes.subarray(start, start + size)
 }
 
-/** Encrypts `bytes` into the file from `offset`, which is a segment's start, and waits for the disk. */
-export async function writeSegments (file, offset, bytes) {
-  const first = segmentAt(offset)
+async function writeRun (handle, file, first, bytes) {
   const parts = [...slices(bytes, SEGMENT_BYTES)]
     .flatMap((plain, step) => sealInParts(file.secret, plain, contextOf(file, first + step)))
+  const { bytesWritten } = await handle.writev(parts, first * STORED_SEGMENT_BYTES)
+  // A disk that fills part-way gives a short write, not an error.
+  if (bytesWritten < bytes.length + parts.length / 3 * SEAL_OVERHEAD) throw Object.assign(new Error('Short write'), { code: 'ENOSPC' })
+}
+
+/** Encrypts `bytes` into the file from `offset`, which is a segment's start, and waits for the disk. */
+export async function writeSegments (file, offset, bytes) {
   await mkdir(path.dirname(file.path), { recursive: true, mode: 0o700 })
   const handle = await open(file.path, constants.O_WRONLY | constants.O_CREAT, 0o600)
   try {
-    const { bytesWritten } = await handle.writev(parts, first * STORED_SEGMENT_BYTES)
-    // A disk that fills part-way gives a short write, not an error.
-    if (bytesWritten < bytes.length + parts.length / 3 * SEAL_OVERHEAD) throw Object.assign(new Error('Short write'), { code: 'ENOSPC' })
+    for (const [step, run] of [...slices(bytes, SEGMENTS_PER_WRITE * SEGMENT_BYTES)].entries()) {
+      await writeRun(handle, file, segmentAt(offset) + step * SEGMENTS_PER_WRITE, run)
+    }
     await handle.datasync()
   } finally {
     await handle.close()

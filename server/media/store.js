@@ -30,12 +30,12 @@ export function createMediaStore ({ db, settings: { mediaDir, encryptionKey } })
   }
 
   // The row's lock orders writers on any number of servers, and is never held while waiting on a client.
-  const commit = (key, offset, chunks) => db.transaction(async (tx) => {
+  const commit = (key, offset, fresh) => db.transaction(async (tx) => {
     const file = found((await find(sql`key = ${key} for update`, tx))[0])
     if (file.received !== offset) throw conflict('This upload has moved on. Resume it from its new position.')
 
     const start = offset - offset % SEGMENT_BYTES
-    const bytes = Buffer.concat(file.tail ? [unseal(file.secret, file.tail, `tail ${offset}`), ...chunks] : chunks)
+    const bytes = file.tail ? Buffer.concat([unseal(file.secret, file.tail, `tail ${offset}`), fresh]) : fresh
     const received = start + bytes.length
     const whole = received === file.size ? bytes.length : bytes.length - received % SEGMENT_BYTES
     if (whole) await writeSegments(file, start, bytes.subarray(0, whole))
@@ -52,7 +52,7 @@ export function createMediaStore ({ db, settings: { mediaDir, encryptionKey } })
     let batchBytes = 0
     async function flush () {
       // One batch goes to disk while the next arrives; a failure surfaces at the next await.
-      committing = commit(key, await committing, batch)
+      committing = commit(key, await committing, Buffer.concat(batch))
       committing.catch(() => {})
       batch = []
       batchBytes = 0
@@ -73,9 +73,7 @@ export function createMediaStore ({ db, settings: { mediaDir, encryptionKey } })
   /** Stores bytes that the server made. The file is unattached, so it is swept if nothing claims it. */
   async function put ({ bytes, ...description }) {
     const key = await create({ ...description, size: bytes.length })
-    const batches = Array.from({ length: Math.ceil(bytes.length / BATCH_BYTES) },
-      (_, index) => bytes.subarray(index * BATCH_BYTES, (index + 1) * BATCH_BYTES))
-    await append(key, 0, batches)
+    await commit(key, 0, bytes)
     return key
   }
 

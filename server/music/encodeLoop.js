@@ -1,8 +1,9 @@
 import { SAMPLE_RATE } from '@sotto/core/edit/format'
-import { gainOfDb } from '@sotto/core/edit/mix'
 import { ffmpeg, PIPED_MP4 } from '../media/ffmpeg.js'
 import { readTrack, writeMp4 } from '../media/mp4.js'
-import { bytesOf, CHANNELS, PCM } from './pcm.js'
+import { PLAY_BACK_ARGS, STEREO } from '../render/sound/args.js'
+import { stereoOf } from '../render/sound/samples.js'
+import { bytesOf, CHANNELS } from './pcm.js'
 
 const PACKET_FRAMES = 1024
 const PACKET_SECONDS = PACKET_FRAMES / SAMPLE_RATE
@@ -12,7 +13,7 @@ const LEAD_PACKETS = 24
 /** Decoders disagree about a part-filled last packet, so only a loop with a whole count has one length everywhere. */
 export const packetsIn = (samples) => samples.length / CHANNELS / PACKET_FRAMES
 
-// The limiter and the encoder hear the end before the start and the start after the end, so the seam is no edge to them.
+// The encoder hears the end before the start and the start after the end, so the seam is no edge to it.
 function withLeads (samples) {
   const lead = LEAD_PACKETS * PACKET_FRAMES * CHANNELS
   return [samples.subarray(-lead), samples, samples.subarray(0, lead)].map(bytesOf)
@@ -32,11 +33,9 @@ export function padToWholePackets (samples) {
   return padded
 }
 
-/** Amplifies, limits and encodes whole packets of samples as AAC that repeats without a gap or a click. */
-export async function encodeLoop (samples, { gainDb, ceilingDb }) {
-  const limiter = `alimiter=limit=${gainOfDb(ceilingDb)}:level=false:latency=true`
-  const filters = `volume=${gainDb}dB,aresample=${SAMPLE_RATE * 4},${limiter},aresample=${SAMPLE_RATE}`
-  const encoder = ['-c:a', 'aac', '-b:a', '128k']
-  const { bytes } = await ffmpeg([...PCM, '-i', 'pipe:0', '-af', filters, ...encoder, ...PIPED_MP4], { input: withLeads(samples) })
-  return withoutLeads(bytes, packetsIn(samples))
+/** Encodes whole packets of samples as AAC that repeats without a gap or a click. Gives that `track`, and what is `heard` of it. */
+export async function encodeLoop (samples) {
+  const { bytes } = await ffmpeg([...STEREO, '-i', 'pipe:0', '-c:a', 'aac', '-b:a', '128k', ...PIPED_MP4], { input: withLeads(samples) })
+  const track = await withoutLeads(bytes, packetsIn(samples))
+  return { track, heard: stereoOf((await ffmpeg(PLAY_BACK_ARGS, { input: [track] })).bytes) }
 }

@@ -5,6 +5,7 @@ import { Refusal } from '@sotto/core/limits'
 import { imageOf, openImage } from '../media/images.js'
 import { NO_PICTURE, NO_SOUND, probe } from '../media/probe.js'
 import { readFileBytes } from '../media/store.js'
+import { openVibe } from '../media/storedVibe.js'
 import { blaming } from './blame.js'
 import { backgroundPixels, overlayPixels } from './stills.js'
 
@@ -30,30 +31,36 @@ function checkSound ({ audio }) {
   if (!audio) throw new Refusal(NO_SOUND)
 }
 
-const usesOf = (edit) => [
-  ...edit.clips.flatMap((clip, index) => partsOf(clip).map((part) => (
-    { role: part === clip ? 'clip' : 'partner', index, id: sourceIdOf(part), check: (media) => checkPicture(media, part) }
-  ))),
+const pictureUsesOf = (edit) => edit.clips.flatMap((clip, index) => partsOf(clip).map((part) => (
+  { role: part === clip ? 'clip' : 'partner', index, id: sourceIdOf(part), check: (media) => checkPicture(media, part) }
+)))
+
+const soundUsesOf = (edit) => [
   ...edit.voiceovers.map((take, index) => ({ role: 'take', index, id: take.mediaKey, check: checkSound })),
   ...musicIdOf(edit) ? [{ role: 'music', id: musicIdOf(edit), check: checkSound }] : []
 ]
 
 async function openFile (file, { gateway, signal }) {
   if (file.kind === 'image') return { image: await openImage(await readFileBytes(file)) }
-  const { video, audio } = await probe(file, gateway, signal)
   // Only a post's own file is known to come from this render, and so to be safe to copy from.
-  return { video: video && { ...video, isVibe: file.attachedType === 'post' }, audio }
+  return file.attachedType === 'post' ? openVibe(file, gateway) : probe(file, gateway, signal)
 }
 
-/** Each source's `video`, `audio` or `image` by id, once every use of it is known to be possible. */
-export async function openMedia (job) {
+/**
+ * Promises each source's `video`, `audio` or `image` by id, once every use of it is known to be possible:
+ * those of the `clips`, and `all` of them.
+ */
+export function openMedia (job) {
   const opening = new Map()
-  return new Map(await Promise.all(usesOf(job.edit).map((use) => blaming(use, async () => {
-    if (!opening.has(use.id)) opening.set(use.id, job.onCore(() => openFile(job.sources.get(use.id), job)))
+  const openFor = (uses) => Promise.all(uses.map((use) => blaming(use, async () => {
+    if (!opening.has(use.id)) opening.set(use.id, job.aside(() => openFile(job.sources.get(use.id), job)))
     const media = await opening.get(use.id)
     use.check(media)
     return [use.id, media]
-  }))))
+  })))
+  const [clips, sounds] = [pictureUsesOf(job.edit), soundUsesOf(job.edit)].map(openFor)
+  const byId = async (...groups) => new Map((await Promise.all(groups)).flat())
+  return { clips: byId(clips), all: byId(clips, sounds) }
 }
 
 async function shareStill (pixels, { gateway }) {
@@ -70,21 +77,22 @@ async function stillOf (id, media, job) {
   return { ...await shareStill(pixels, job), width: image.width, height: image.height, hasAlpha: image.hasAlpha }
 }
 
-/** What the picture is made of, as plain data: `pictures` by source id, the `background` image and the `overlays`. */
-export async function preparePictures (media, job) {
-  const { edit, onCore } = job
-  const pictureOf = async ([id, { video, image }]) =>
-    [id, image ? await blaming(usesOf(edit).find((use) => use.id === id), () => onCore(() => stillOf(id, media, job))) : video]
-  const overlayOf = (overlay) => onCore(async () => {
+/** What the picture is made of: `pictures` by source id, the `background` image and the `overlays`. */
+export async function preparePictures (openingClips, job) {
+  const { edit, aside } = job
+  const picturesOf = (media) => Promise.all([...media].map(async ([id, { video, image }]) =>
+    [id, image ? await blaming(pictureUsesOf(edit).find((use) => use.id === id), () => aside(() => stillOf(id, media, job))) : video]
+  ))
+  const overlayOf = (overlay) => aside(async () => {
     const pixels = await overlayPixels(overlay, FRAME, job)
     return [overlay, { ...await shareStill(pixels, job), ...pixels.raw, hasAlpha: true, x: pixels.left, y: pixels.top }]
   })
   const backgroundOf = async () => ({ ...await shareStill(await backgroundPixels(FRAME, job), job), ...FRAME })
 
   const [pictures, overlays, background] = await Promise.all([
-    Promise.all([...media].map(pictureOf)),
+    openingClips.then(picturesOf),
     Promise.all(edit.overlays.map(overlayOf)),
-    edit.background?.type === 'image' && onCore(backgroundOf)
+    edit.background?.type === 'image' && aside(backgroundOf)
   ])
   return { pictures: new Map(pictures), overlays: new Map(overlays), background }
 }

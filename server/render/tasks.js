@@ -4,27 +4,30 @@ import pLimit from 'p-limit'
 
 export const CORES = availableParallelism()
 
-const onAnyCore = pLimit(CORES)
+const [anyEncoder, anyHelper] = [pLimit(CORES), pLimit(CORES)]
+
+/** A render queues only a few tasks at a time in a lane that all renders share, so they take turns. */
+function turnsIn (lane, signal) {
+  const inTurn = pLimit(CORES)
+  return (task) => inTurn(lane, () => {
+    signal.throwIfAborted()
+    return task()
+  })
+}
 
 /**
- * Gives `work` a `signal` and `onCore(task)`, which runs a task when a core is free. A render queues
- * only a few tasks at a time, so renders take turns. When `work` fails, its other tasks stop.
+ * Gives `work` a `signal` and two ways to run a task. `onCore` is for one that keeps a core busy. `aside` is for a
+ * short one that spends much of its time waiting, and never holds those up. When `work` fails, its other tasks stop.
  */
 export async function withTasks (outerSignal, work) {
   const stopper = new AbortController()
   const { signal } = stopper
   const stop = () => stopper.abort()
-  const inTurn = pLimit(CORES)
   setMaxListeners(0, signal)
   outerSignal.throwIfAborted()
   outerSignal.addEventListener('abort', stop)
-
-  const onCore = (task) => inTurn(onAnyCore, () => {
-    signal.throwIfAborted()
-    return task()
-  })
   try {
-    return await work({ signal, onCore })
+    return await work({ signal, onCore: turnsIn(anyEncoder, signal), aside: turnsIn(anyHelper, signal) })
   } finally {
     outerSignal.removeEventListener('abort', stop)
     stop()

@@ -10,10 +10,9 @@ const LONG_MIX_MS = 60_000
 
 export async function renderVibe (job) {
   const durationMs = durationOf(job.edit.clips)
-  const media = await openMedia(job)
-  const audio = renderSound(media, job)
-  const draw = () => renderPicture(media, job)
-  const drawing = durationMs > LONG_MIX_MS ? audio.then(draw) : draw()
+  const media = openMedia(job)
+  const audio = media.all.then((all) => renderSound(all, job))
+  const drawing = renderPicture(durationMs > LONG_MIX_MS ? Promise.all([media.clips, audio]).then(([clips]) => clips) : media.clips, job)
   const [{ thumbnail }, bytes] = await Promise.all([drawing, drawing.then(({ video }) => writeMp4({ video, audio })), audio])
   return {
     picture: { bytes, kind: 'video', contentType: 'video/mp4' },

@@ -26,6 +26,13 @@ async function pngClaiming (width, height) {
   return png
 }
 
+/** The clip with its bit rate box turned into a Dolby Vision record. */
+function dolbyVision (profile) {
+  const clip = Buffer.from(good)
+  clip.set([...Buffer.from('dvcC'), 1, 0, profile << 1, 0b101, 0], clip.indexOf('btrt'))
+  return clip
+}
+
 const SECOND_CLIPS = {
   'a text file': [() => video(TEXT), /damaged, or isn’t a video/],
   'an MP4 cut off after its index': [() => video(firstHalf(busy('mp4', ['-movflags', '+faststart']))), /incomplete/],
@@ -36,6 +43,7 @@ const SECOND_CLIPS = {
   'an SVG': [() => image(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')), /damaged, or isn’t/],
   'a video over 8192 pixels wide': [() => video(makeClip({ width: 8200, height: 16, seconds: 0.1 })), /up to 8192 pixels a side/],
   'a photo over 250 megapixels': [() => image(pngClaiming(20_000, 13_000)), /up to 250 megapixels/],
+  'Dolby Vision with no ordinary picture under it': [() => video(dolbyVision(5)), /Export it as HLG, HDR10 or SDR/],
   'a sound': [() => audio(makeTone()), /no picture/]
 }
 

@@ -51,7 +51,8 @@ test('an upload is never copied, even one that was a Vibe', async () => {
 
 test('a Vibe from another version of the encoder is encoded again when it is joined', async () => {
   const old = await published({ clips: [part(0, 1000)] })
-  const key = await video(generate('mp4', [...lavfi(`${numberedSource(30)},scale=1080:1920`), '-t', 0.5, '-g', 5, '-preset', 'ultrafast']))
+  const tracks = [...lavfi(`${numberedSource(30)},scale=1080:1920`), ...lavfi('anullsrc=r=48000')]
+  const key = await video(generate('mp4', [...tracks, '-t', 0.5, '-g', 5, '-preset', 'ultrafast']))
   await attach(server.db, { ownerId: author.id, keys: [key], type: 'post', id: old.id })
   await server.db.rows(sql`update posts set media_key = ${key} where id = ${old.id}`)
   assert.deepEqual(await numbersIn(await published({ clips: [part(100, 500, old), part(0, 100)] })), [...range(3, 15), 0, 1, 2])

@@ -37,7 +37,7 @@ function addOverlays ({ graph, assets }, stream, scenes) {
 
 /** Arguments that draw a span, leaving the choice of output to the caller. */
 export function drawingArgs (span, edit, assets, lastFilters) {
-  const context = { graph: createGraph(), edit, assets }
+  const context = { graph: createGraph(), edit, assets, threads: span.threads ?? 1 }
   const { graph } = context
   const scenes = scenesOf(edit, span)
   const moved = moveCamera(context, drawLayers(context, span.slot, scenes), scenes)

@@ -10,7 +10,7 @@ import { HOLD, lasting } from './frames.js'
 import { playedRange } from './plan.js'
 
 // Rebuilding the graph when a source changes size would lose its frame counts and its stills.
-const DECODER = ['-threads', 1, '-noautorotate', '-reinit_filter', 0]
+const DECODER = ['-noautorotate', '-reinit_filter', 0]
 
 const openStill = (graph, { url }) => graph.open(['-threads', 1, '-f', 'png_pipe', '-framerate', FPS, '-i', url], 0)
 
@@ -24,9 +24,9 @@ function seekPoint ({ keyframeSecs, startSec, lengthSec }, sec) {
 }
 
 /** A video at 30 fps: each frame is the one that a player would have on screen at its time. */
-function openVideo (graph, video, playing) {
+function openVideo ({ graph, threads }, video, playing) {
   const { fromSec, endSec } = playedRange(video, playing)
-  const input = graph.open([...DECODER, ...seekArgs(seekPoint(video, fromSec)), ...inputArgs(video.url)], video.index)
+  const input = graph.open(['-threads', threads, ...DECODER, ...seekArgs(seekPoint(video, fromSec)), ...inputArgs(video)], video.index)
   return graph.pipe(input, [
     'settb=AVTB',
     `trim=end=${endSec.toFixed(6)}`,
@@ -53,7 +53,7 @@ export function drawClip (context, { slot: { clip }, playedMs }, count) {
 
   function drawPane (under, { part, crop, box }) {
     const picture = pictureOf(part)
-    const source = picture.isStill ? openStill(graph, picture) : openVideo(graph, picture, { clip, part, playedMs })
+    const source = picture.isStill ? openStill(graph, picture) : openVideo(context, picture, { clip, part, playedMs })
     const pane = graph.pipe(source, [...conformPicture(picture, box, crop), ...look, ...drawn])
     const hidesAll = box.width === FRAME.width && box.height === FRAME.height && !picture.hasAlpha
     // `xstack` only copies, where `overlay` blends every pixel.

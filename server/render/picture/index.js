@@ -5,7 +5,7 @@ import { Refusal, UNREADABLE } from '@sotto/core/limits'
 import { sum } from '@sotto/core/numbers'
 import { ffmpeg } from '../../media/ffmpeg.js'
 import { thumbnailJpeg } from '../../media/images.js'
-import { openStoredVideo, readTrack } from '../../media/mp4.js'
+import { readTrack } from '../../media/mp4.js'
 import { refuseUnreadable } from '../../media/probe.js'
 import { preparePictures } from '../assets.js'
 import { blaming } from '../blame.js'
@@ -27,15 +27,12 @@ function encodeSpans (spans, assets, { edit, signal, onCore, onProgress }) {
   })))
 }
 
-async function copySpans (spans, { sources, signal }) {
-  const vibes = new Map()
+async function copySpans (spans, { pictures }, { signal }) {
   const copied = []
   for (const span of spans) {
     signal.throwIfAborted()
-    const id = sourceIdOf(span.slot.clip)
-    if (!vibes.has(id)) vibes.set(id, await openStoredVideo(sources.get(id)))
-    const { config, readGop } = vibes.get(id)
-    copied.push({ ...span, config, packets: await readGop((span.copyFrom + 0.5) / FPS) })
+    const { config, read } = pictures.get(sourceIdOf(span.slot.clip)).gops
+    copied.push({ ...span, config, packets: await read((span.copyFrom + 0.5) / FPS) })
   }
   return copied
 }
@@ -46,11 +43,11 @@ const placedPackets = ({ packets, startFrame }) => packets.map((packet) => packe
 }))
 
 const withoutCopying = (assets) =>
-  ({ ...assets, pictures: new Map([...assets.pictures].map(([id, picture]) => [id, { ...picture, isVibe: false }])) })
+  ({ ...assets, pictures: new Map([...assets.pictures].map(([id, picture]) => [id, { ...picture, gops: null }])) })
 
 async function renderVideo (assets, job) {
   const { copies, encodes } = planSpans(job.edit, assets.pictures, CORES)
-  const spans = (await Promise.all([encodeSpans(encodes, assets, job), copySpans(copies, job)]))
+  const spans = (await Promise.all([encodeSpans(encodes, assets, job), copySpans(copies, assets, job)]))
     .flat().sort((one, other) => one.startFrame - other.startFrame)
   const [{ config }] = spans
   if (spans.every((span) => Buffer.compare(span.config.description, config.description) === 0)) {
@@ -61,19 +58,19 @@ async function renderVideo (assets, job) {
   throw new Error('The encoder gave spans with different headers')
 }
 
-function renderCover (assets, { edit, signal, onCore }) {
+function renderCover (assets, { edit, signal, aside }) {
   const slot = slotAt(edit.clips, edit.coverMs)
   const startFrame = Math.min(frameShownAt(edit.coverMs), slot.endFrame - 1)
   const span = { slot, startFrame, endFrame: startFrame + 1 }
   return forClipOf(span, async () => {
-    const { bytes } = await onCore(() => ffmpeg(coverArgs(span, edit, assets), { signal }))
+    const { bytes } = await aside(() => ffmpeg(coverArgs(span, edit, assets), { signal }))
     if (!bytes.length) throw new Refusal(UNREADABLE)
     return thumbnailJpeg({ input: bytes, raw: { ...FRAME, channels: 3 } })
   })
 }
 
-export async function renderPicture (media, job) {
-  const assets = await preparePictures(media, job)
+export async function renderPicture (openingClips, job) {
+  const assets = await preparePictures(openingClips, job)
   const [video, thumbnail] = await Promise.all([renderVideo(assets, job), renderCover(assets, job)])
   return { video, thumbnail }
 }

@@ -1,12 +1,12 @@
-import { FPS } from '@sotto/core/edit/format'
+import { FPS, SAME_TIME_MS } from '@sotto/core/edit/format'
 import { sceneAt } from '@sotto/core/edit/scene'
 import { sourceIdOf } from '@sotto/core/edit/sources'
 import { slotsOf } from '@sotto/core/edit/timeline'
 import { clamp, sum } from '@sotto/core/numbers'
 
-const LONGEST_SPAN_SEC = 6
-// Trims and WebM timestamps are rounded to milliseconds, so times this close are the same time.
-const SAME_SEC = 0.00051
+const LONGEST_SPAN_SEC = 8
+const LAST_THREADS = 3
+const SAME_SEC = SAME_TIME_MS / 1000
 
 export const lengthOf = ({ startFrame, endFrame }) => endFrame - startFrame
 
@@ -24,7 +24,7 @@ const isUntouched = ({ layers, camera, grade, overlays }) => layers.length === 1
 /** The whole GOPs of a Vibe that a slot shows just as they are. `copyFrom` is a GOP's first frame in that Vibe. */
 function untouchedGops (edit, slot, video) {
   const { clip } = slot
-  if (!video.isVibe || edit.filter || clip.partner || clip.speed !== 1) return []
+  if (!video.gops || edit.filter || clip.partner || clip.speed !== 1) return []
   const { fromSec, endSec } = playedRange(video, { clip, part: clip, playedMs: 0 })
   const framesTo = (sec) => (sec - video.startSec) * FPS
   const shift = slot.startFrame - Math.floor(framesTo(fromSec))
@@ -57,9 +57,9 @@ export function planSpans (edit, pictures, cores) {
   const slots = slotsOf(edit.clips)
   const copies = slots.map((slot) => untouchedGops(edit, slot, pictures.get(sourceIdOf(slot.clip))))
   const gaps = slots.flatMap((slot) => gapsAround(slot, copies[slot.index]))
-  const mostSeconds = clamp(Math.ceil(sum(gaps.map(lengthOf)) / FPS / cores / 2), 1, LONGEST_SPAN_SEC)
+  const mostSeconds = clamp(Math.ceil(sum(gaps.map(lengthOf)) / FPS / cores), 1, LONGEST_SPAN_SEC)
   const encodes = gaps.flatMap((gap) => divide(gap, mostSeconds)).sort((one, other) => lengthOf(other) - lengthOf(one))
-  // The last spans get more threads, to take up the cores that the others leave.
-  const withThreads = (span, index) => ({ ...span, threads: index < encodes.length - cores + 1 ? 1 : 2 })
+  // The last span on each core gets more threads, to take up the cores that the others leave.
+  const withThreads = (span, index) => ({ ...span, threads: index < encodes.length - cores ? 1 : Math.min(cores, LAST_THREADS) })
   return { copies: copies.flat(), encodes: encodes.map(withThreads) }
 }

@@ -6,11 +6,14 @@ import { inputArgs, PIPED_MP4, seekArgs } from '../../media/ffmpeg.js'
 // A decoder needs a few packets before its output is right.
 const RUN_UP_SEC = 0.5
 
-const STEREO = ['-f', 'f32le', '-ar', SAMPLE_RATE, '-ac', 2]
+export const STEREO = ['-f', 'f32le', '-ar', SAMPLE_RATE, '-ac', 2]
+
+// Flushing would wake the reader for every 20 ms of sound.
+export const PIPED_STEREO = [...STEREO, '-flush_packets', 0, 'pipe:1']
 
 export const ENCODE_ARGS = [...STEREO, '-i', 'pipe:0', ...AAC, ...PIPED_MP4]
 
-export const PLAY_BACK_ARGS = ['-f', 'mp4', '-i', 'pipe:0', ...STEREO, 'pipe:1']
+export const PLAY_BACK_ARGS = ['-f', 'mp4', '-i', 'pipe:0', ...PIPED_STEREO]
 
 /** A clip's sound follows its file's timestamps, to stay with the picture. Music and takes count samples from the start. */
 export function readArgs ({ track, speed, followsPicture }, { fromSec, lengthSec }) {
@@ -20,5 +23,5 @@ export function readArgs ({ track, speed, followsPicture }, { fromSec, lengthSec
     ...speed === 1 ? [] : [`atempo=${speed}`]
   ]
   const seek = followsPicture ? seekArgs(fromSec - RUN_UP_SEC) : []
-  return ['-copyts', ...seek, ...inputArgs(track.url), '-map', `0:${track.index}`, '-af', filters.join(), ...STEREO, 'pipe:1']
+  return ['-copyts', ...seek, ...inputArgs(track), '-map', `0:${track.index}`, '-af', filters.join(), ...PIPED_STEREO]
 }

@@ -3,6 +3,7 @@ import { ffmpeg } from '../../media/ffmpeg.js'
 import { refuseUnreadable } from '../../media/probe.js'
 import { blaming } from '../blame.js'
 import { readArgs } from './args.js'
+import { encodeMix } from './encode.js'
 import { master } from './master.js'
 import { addToMix } from './mixdown.js'
 import { planSounds } from './plan.js'
@@ -23,8 +24,8 @@ async function play (mix, sound, signal) {
 }
 
 /** The Vibe's AAC track. Every sound is placed by sample in one mix, so nothing drifts however many cuts there are. */
-export async function renderSound (media, { edit, signal, onCore }) {
+export async function renderSound (media, { edit, signal, aside }) {
   const mix = new Float32Array(2 * samplesIn(durationOf(edit.clips)))
-  await Promise.all(planSounds(edit, media).map((sound) => blaming(sound, () => onCore(() => play(mix, sound, signal)))))
-  return master(mix, signal)
+  await Promise.all(planSounds(edit, media).map((sound) => blaming(sound, () => aside(() => play(mix, sound, signal)))))
+  return master(mix, (ready) => encodeMix(mix, ready, signal))
 }

@@ -1,7 +1,7 @@
+import { loudnessOf } from '@sotto/core/edit/loudness'
 import { LOUDNESS } from '@sotto/core/edit/mix'
-import { encodeMix } from './encode.js'
-import { loudnessOf } from './loudness.js'
 import { amplifyUnder, excessDb } from './peaks.js'
+import { stepsIn } from './samples.js'
 
 const TOLERANCE_LU = 0.7
 const MOST_CORRECTIONS = 5
@@ -9,12 +9,12 @@ const ENCODER_HEADROOM_DB = 1
 // True-peak meters differ by about this much.
 const METER_MARGIN_DB = 0.15
 
-/** Raises or lowers a mix in place, keeping count so that it is never raised by more than the rule allows. */
-function faderOn (mix) {
+/** Raises or lowers a mix in place, keeping count so that it is never raised by more than `maxBoostDb`. */
+function faderOn (mix, maxBoostDb) {
   let boostDb = 0
-  const allowed = (gainDb) => Math.min(gainDb, LOUDNESS.maxBoostDb - boostDb)
+  const allowed = (gainDb) => Math.min(gainDb, maxBoostDb - boostDb)
   return {
-    shortfallOf: async (stereo) => allowed(LOUDNESS.targetLufs - await loudnessOf(stereo)),
+    shortfallOf: async (stereo) => allowed(LOUDNESS.targetLufs - loudnessOf(await stepsIn(stereo))),
     async move (wantedDb, ceilingDb) {
       const gainDb = allowed(wantedDb)
       boostDb += gainDb
@@ -23,30 +23,30 @@ function faderOn (mix) {
   }
 }
 
-async function level (mix, fader, ceilingDb) {
+async function level (mix, fader, ceilingDb, toleranceLu) {
   await fader.move(await fader.shortfallOf(mix), ceilingDb)
   for (let pass = 0; pass < MOST_CORRECTIONS; pass++) {
     const shortfallDb = await fader.shortfallOf(mix)
-    if (shortfallDb < TOLERANCE_LU / 2) return
+    if (shortfallDb < toleranceLu / 2) return
     // The limiter took this much away, and will take part of the correction too.
     await fader.move(1.5 * shortfallDb, ceilingDb)
   }
 }
 
 /**
- * Levels the mix with one gain, limits its peaks and encodes it. Encoding moves both loudness and
- * peaks, so the result is measured as a listener gets it, and corrected until it holds.
+ * Levels the mix with one gain, limits its peaks and gives it encoded. `encode(ready)` promises that `track`, and what
+ * is `heard` when it plays. Encoding moves both loudness and peaks, so that is measured, and corrected until it holds.
  */
-export async function master (mix, signal) {
-  const fader = faderOn(mix)
+export async function master (mix, encode, { maxBoostDb = LOUDNESS.maxBoostDb, toleranceLu = TOLERANCE_LU } = {}) {
+  const fader = faderOn(mix, maxBoostDb)
   let ceilingDb = LOUDNESS.truePeakDb - ENCODER_HEADROOM_DB
-  let levelling = level(mix, fader, ceilingDb)
+  let levelling = level(mix, fader, ceilingDb, toleranceLu)
 
   for (let pass = 0; ; pass++) {
-    const { track, heard } = await encodeMix(mix, levelling, signal)
+    const { track, heard } = await encode(levelling)
     const overDb = await excessDb(heard, LOUDNESS.truePeakDb - METER_MARGIN_DB)
     const shortfallDb = pass < MOST_CORRECTIONS ? await fader.shortfallOf(heard) : 0
-    if (!overDb && Math.abs(shortfallDb) < TOLERANCE_LU) return track
+    if (!overDb && Math.abs(shortfallDb) < toleranceLu) return track
     if (overDb) ceilingDb -= overDb + ENCODER_HEADROOM_DB / 2
     levelling = fader.move(shortfallDb, ceilingDb)
   }

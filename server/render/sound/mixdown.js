@@ -4,20 +4,24 @@ import { forEachBlock, msAt, samplesIn } from './samples.js'
 // The gain is sampled this often, with straight lines between.
 const GAIN_STEP = samplesIn(1)
 
+function addRamp (mix, stereo, shift, from, to, firstGain, lastGain) {
+  const slope = (lastGain - firstGain) / (to - from)
+  for (let at = 2 * from, gain = firstGain; at < 2 * to; at += 2, gain += slope) {
+    const left = stereo[at - shift]
+    const right = stereo[at - shift + 1]
+    // A float WAV can hold values that are not numbers, and one would spread through the whole mix.
+    if (!Number.isFinite(left + right)) continue
+    mix[at] += gain * left
+    mix[at + 1] += gain * right
+  }
+}
+
 /** Adds `stereo` to the mix from sample `start` up to `end`, at the sound's gain. */
 export function addToMix (mix, sound, stereo, start, end) {
-  let gainSoFar = gainAt(sound, msAt(start))
+  let gain = gainAt(sound, msAt(start))
   return forEachBlock(start, end, GAIN_STEP, (from, to) => {
-    let gain = gainSoFar
-    gainSoFar = gainAt(sound, msAt(to))
-    const slope = (gainSoFar - gain) / (to - from)
-    for (let at = from; at < to; at++, gain += slope) {
-      const left = stereo[2 * (at - start)]
-      const right = stereo[2 * (at - start) + 1]
-      // A float WAV can hold values that are not numbers, and one would spread through the whole mix.
-      if (!Number.isFinite(left + right)) continue
-      mix[2 * at] += gain * left
-      mix[2 * at + 1] += gain * right
-    }
+    const firstGain = gain
+    gain = gainAt(sound, msAt(to))
+    addRamp(mix, stereo, 2 * start, from, to, firstGain, gain)
   })
 }

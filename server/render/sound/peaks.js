@@ -51,20 +51,29 @@ export async function excessDb (stereo, ceilingDb) {
   return 20 * Math.log10(peaks.reduce((highest, peak) => Math.max(highest, peak), ceiling) / ceiling)
 }
 
+function ease (gains) {
+  for (let at = gains.length - 2; at >= 0; at--) gains[at] = Math.min(gains[at], gains[at + 1] * ATTACK_PER_BLOCK)
+  for (let at = 1; at < gains.length; at++) gains[at] = Math.min(gains[at], gains[at - 1] * RELEASE_PER_BLOCK)
+}
+
+function ramp (stereo, from, to, firstGain, lastGain) {
+  const slope = (lastGain - firstGain) / BLOCK
+  for (let at = 2 * from, gain = firstGain; at < 2 * to; at += 2, gain += slope) {
+    stereo[at] *= gain
+    stereo[at + 1] *= gain
+  }
+}
+
 /** Applies a gain in place, easing it down around any true peak that would pass the ceiling. */
 export async function amplifyUnder (stereo, gainDb, ceilingDb) {
   const [gain, ceiling] = [gainDb, ceilingDb].map(gainOfDb)
   const peaks = await peaksNear(stereo, ceiling / gain)
   const edges = new Float32Array(peaks.length + 1)
     .map((_, edge) => Math.min(gain, ceiling / Math.max(peaks[edge - 1] ?? 0, peaks[edge] ?? 0)))
-  for (let edge = peaks.length - 1; edge >= 0; edge--) edges[edge] = Math.min(edges[edge], edges[edge + 1] * ATTACK_PER_BLOCK)
-  for (let edge = 1; edge < edges.length; edge++) edges[edge] = Math.min(edges[edge], edges[edge - 1] * RELEASE_PER_BLOCK)
+  ease(edges)
+  // Vibes and music both loop, so the gain must end where it starts.
+  edges[0] = edges[peaks.length] = Math.min(edges[0], edges[peaks.length])
+  ease(edges)
 
-  await forEachBlock(0, stereo.length / 2, BLOCK, (from, to, block) => {
-    const slope = (edges[block + 1] - edges[block]) / BLOCK
-    for (let at = from, eased = edges[block]; at < to; at++, eased += slope) {
-      stereo[2 * at] *= eased
-      stereo[2 * at + 1] *= eased
-    }
-  })
+  await forEachBlock(0, stereo.length / 2, BLOCK, (from, to, block) => ramp(stereo, from, to, edges[block], edges[block + 1]))
 }

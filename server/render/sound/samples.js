@@ -1,4 +1,6 @@
 import { SAMPLE_RATE } from '@sotto/core/edit/format'
+import { PEAKS_PER_SECOND } from '@sotto/core/edit/levels'
+import { createMeter } from '@sotto/core/edit/loudness'
 import { setImmediate } from 'node:timers/promises'
 
 const SAMPLES_PER_TURN = 5 * SAMPLE_RATE
@@ -17,4 +19,14 @@ export async function forEachBlock (start, end, blockSize, visit) {
     if (index % blocksPerTurn === 0) await setImmediate()
     visit(from, Math.min(from + blockSize, end), index)
   }
+}
+
+/** The steps from which a sound's loudness and waveform are read. */
+export async function stepsIn (stereo) {
+  const measure = createMeter(SAMPLE_RATE, 2)
+  const steps = []
+  await forEachBlock(0, stereo.length / 2, SAMPLE_RATE / PEAKS_PER_SECOND, (from, to) => {
+    steps.push(measure([0, 1].map((side) => stereo.subarray(2 * from + side, 2 * to))))
+  })
+  return steps
 }

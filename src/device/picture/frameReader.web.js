@@ -1,5 +1,4 @@
-// Trims and WebM timestamps are rounded to milliseconds, so times this close are the same time.
-const SAME_MS = 0.51
+import { SAME_TIME_MS } from '@sotto/core/edit/format'
 
 // A shorter step forward is decoded through without asking whether a keyframe lies nearer.
 const SHORT_STEP_SEC = 0.3
@@ -76,7 +75,7 @@ export async function openFrameReader (uri) {
   return {
     /** The sample on screen at a time. It stays the reader's, and lasts until the next call. */
     async sampleAt (ms) {
-      const sec = firstSec + (ms + SAME_MS) / 1000
+      const sec = firstSec + (ms + SAME_TIME_MS) / 1000
       // Browsers take idle decoders back, so one that fails on the way gets a fresh start.
       return await isOnTheWay(sec) ? advanceTo(sec).catch(() => restartAt(sec)) : restartAt(sec)
     },

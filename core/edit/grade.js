@@ -9,6 +9,9 @@ const LUMA = { red: 0.2126, green: 0.7152, blue: 0.0722 }
 const U_SPAN = 2 * (1 - LUMA.blue)
 const V_SPAN = 2 * (1 - LUMA.red)
 
+/** Hue turns on CSS's colour wheel, the only one that an Android view has. There, V counts this much against U. */
+export const V_ON_WHEEL = V_SPAN / U_SPAN
+
 export const grade = (changes) => ({ ...NEUTRAL, ...changes })
 
 /** Mixes `amount` of a flat grey (0 is black, 1 is white) into the picture. */
@@ -17,7 +20,7 @@ export const veil = (level, amount) =>
 
 export function gradeYuv ({ brightness, contrast, saturation, hue, tint }, [y, u, v]) {
   const [cos, sin] = [Math.cos, Math.sin].map((turn) => saturation * turn(hue * Math.PI / 180))
-  return [(y - 0.5) * contrast + 0.5 + brightness, u * cos - v * sin + tint[0], u * sin + v * cos + tint[1]]
+  return [(y - 0.5) * contrast + 0.5 + brightness, u * cos - v * sin * V_ON_WHEEL + tint[0], u * sin / V_ON_WHEEL + v * cos + tint[1]]
 }
 
 /** One grade that does `first` and then `second`. */

@@ -10,7 +10,7 @@ const NO_FRIENDS = { icon: 'people-outline', title: 'No friends yet', message: '
 const NO_MATCH = { icon: 'search-outline', title: 'No friend by that name', message: 'Try part of a name or a handle.' }
 
 /** A searchable list of the member's friends that fills its space. Those in `excludedIds` show as already added. */
-export default function FriendPicker ({ selectedIds, excludedIds = [], onToggle }) {
+export default function FriendPicker ({ selectedIds, excludedIds = [], emptyActions, onToggle }) {
   const [search, setSearch] = useState('')
   const friends = useInfiniteQuery({ ...friendsQuery(search), placeholderData: keepPreviousData })
 
@@ -33,7 +33,7 @@ export default function FriendPicker ({ selectedIds, excludedIds = [], onToggle 
   return (
     <>
       <SearchField label='Search friends' placeholder='Name or handle' onSearch={setSearch} />
-      <PagedList query={friends} empty={search ? NO_MATCH : NO_FRIENDS} renderItem={renderFriend} />
+      <PagedList query={friends} empty={search ? NO_MATCH : { ...NO_FRIENDS, actions: emptyActions }} renderItem={renderFriend} />
     </>
   )
 }

@@ -1,13 +1,12 @@
 import { View } from 'react-native'
-import { messageOf } from '../utils/notify'
 import ChoiceRow from './ChoiceRow'
+import RowFallback from './RowFallback'
 import Row from './ui/Row'
-import Spinner from './ui/Spinner'
 
 /** An infinite query of named things as radio rows. It doesn't scroll, so it can sit inside a form or a sheet. */
 export default function PagedChoices ({ label, query, value, emptyText, detailOf, onChange }) {
-  const { data, error, hasNextPage, fetchNextPage, refetch } = query
-  if (!data) return error ? <Row icon='refresh' title='Try again' detail={messageOf(error)} onPress={() => refetch()} /> : <Spinner />
+  const { data, hasNextPage, fetchNextPage } = query
+  if (!data) return <RowFallback query={query} />
 
   const items = data.pages.flatMap((page) => page.items)
   if (!items.length) return <Row title={emptyText} tone='muted' />

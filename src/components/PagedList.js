@@ -5,7 +5,7 @@ import BlankState from './ui/BlankState'
 import Spinner from './ui/Spinner'
 
 // New items belong in view at the top, not scrolled away above it.
-const FROM_THE_TOP = { disabled: true }
+export const FROM_THE_TOP = { disabled: true }
 
 const idOf = (item) => item.id
 

@@ -1,11 +1,15 @@
 import { FPS } from '@sotto/core/edit/format'
-import { gradeYuv, NEUTRAL } from '@sotto/core/edit/grade'
+import { gradeYuv, NEUTRAL, V_ON_WHEEL } from '@sotto/core/edit/grade'
 import { PLANES } from '../../media/toneMap.js'
 import { enabledFor, perFrame } from './frames.js'
 
+// `hue` treats U and V alike, so V is put on the wheel's scale first.
+const turnFilters = (degrees) => [`lutyuv=v=(val-128)*${V_ON_WHEEL.toFixed(4)}+128.5`, `hue=h='${degrees}'`]
+
 /** Once its hue is turned, a grade is a straight line on each plane. */
 function tablesOf (grade) {
-  const [atZero, atOne] = [0, 1].map((value) => gradeYuv({ ...grade, hue: 0 }, [value, value, value]))
+  const vScale = grade.hue ? V_ON_WHEEL : 1
+  const [atZero, atOne] = [0, 1].map((value) => gradeYuv({ ...grade, hue: 0 }, [value, value, value / vScale]))
   return PLANES.map(({ name, zero, span }, plane) => {
     const slope = atOne[plane] - atZero[plane]
     return { name, table: `val*${slope.toFixed(4)}+${(zero * (1 - slope) + span * atZero[plane] + 0.5).toFixed(2)}` }
@@ -16,7 +20,7 @@ export const fillFilter = (yuv) =>
   `lutyuv=${PLANES.map(({ name, zero, span }, plane) => `${name}=${Math.round(zero + span * yuv[plane])}`).join(':')}`
 
 export const gradeFilters = (grade) => [
-  ...grade.hue ? [`hue=h=${grade.hue}`] : [],
+  ...grade.hue ? turnFilters(grade.hue) : [],
   `lutyuv=${tablesOf(grade).map(({ name, table }) => `${name}=${table}`).join(':')}`
 ]
 
@@ -27,7 +31,7 @@ export function timedGradeFilters (grades) {
   if (!cues.length) return []
   const hues = grades.map((grade) => (grade ?? NEUTRAL).hue)
   return [
-    ...hues.some(Boolean) ? [`hue=h='${perFrame(hues)}':${enabledFor(hues)}`] : [],
+    ...hues.some(Boolean) ? turnFilters(perFrame(hues)).map((filter) => `${filter}:${enabledFor(hues)}`) : [],
     `sendcmd=c='${cues.join(';')}'`,
     `lutyuv@timed=${enabledFor(grades)}`
   ]

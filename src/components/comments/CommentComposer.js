@@ -1,23 +1,14 @@
 import { commentSchema } from '@sotto/core/comment'
-import { atom, useAtom } from 'jotai'
 import { Platform, StyleSheet, TextInput, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createComment } from '../../api/comments'
 import { TOUCH_TARGET } from '../../consts'
 import { useChange } from '../../hooks/useChange'
-import { useMyId } from '../../hooks/useMyId'
+import { useUnsentText } from '../../hooks/useUnsentText'
 import { RADIUS, themedStyles, TYPE, useTheme } from '../../theme'
 import IconButton from '../ui/IconButton'
 import Text from '../ui/Text'
-
-const unsent = new Map()
-
-function useUnsentText (targetId) {
-  const key = `${useMyId()}/${targetId}`
-  if (!unsent.has(key)) unsent.set(key, atom(''))
-  return useAtom(unsent.get(key))
-}
 
 /** Goes last in a Screen, and rides above the keyboard. The text stays until the server has it, also after leaving. */
 export default function CommentComposer ({ targetType, targetId, onSent }) {

@@ -14,6 +14,8 @@ import { usePickedIds } from '../../hooks/usePickedIds'
 import { useSchemaForm } from '../../hooks/useSchemaForm'
 import { themedStyles } from '../../theme'
 
+const ADD_FRIENDS = { title: 'Add friends', onPress: () => router.push('/friends') }
+
 export default function ChatNew () {
   const styles = useStyles()
   const [memberIds, toggle] = usePickedIds()
@@ -27,7 +29,7 @@ export default function ChatNew () {
   return (
     <Screen title='New chat'>
       <KeyboardAvoidingView behavior='padding' style={styles.page}>
-        <FriendPicker selectedIds={memberIds} onToggle={toggle} />
+        <FriendPicker selectedIds={memberIds} emptyActions={[ADD_FRIENDS]} onToggle={toggle} />
         <View style={styles.footer}>
           {isGroup
             ? <FormField form={form} name='name' label='Group name' limit={TEXT_LIMITS.groupName} enterKeyHint='done' />

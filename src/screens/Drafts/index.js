@@ -3,6 +3,7 @@ import { sum } from '@sotto/core/numbers'
 import { useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { StyleSheet } from 'react-native'
+import { FROM_THE_TOP } from '../../components/PagedList'
 import QueryFallback from '../../components/QueryFallback'
 import Screen from '../../components/Screen'
 import BlankState from '../../components/ui/BlankState'
@@ -34,7 +35,6 @@ const STARTS = [
 ]
 
 const EMPTY = { icon: 'film-outline', title: 'No drafts yet', message: 'Every edit is saved here as you make it.', actions: STARTS }
-const FROM_THE_TOP = { disabled: true }
 
 const offerStarts = () => openMenu({ title: 'New draft', choices: STARTS.map(({ title, ...start }) => ({ label: title, ...start })) })
 

@@ -5,6 +5,7 @@ import { useAtom } from 'jotai'
 import { meQuery, updateMe } from '../../api/accounts'
 import ChipChoices from '../../components/ChipChoices'
 import FormScroll from '../../components/FormScroll'
+import RowFallback from '../../components/RowFallback'
 import Screen from '../../components/Screen'
 import Row from '../../components/ui/Row'
 import Section from '../../components/ui/Section'
@@ -18,14 +19,16 @@ const THEMES = { system: 'System', light: 'Light', dark: 'Dark' }
 const PageRow = ({ page, ...row }) => <Row hasChevron label={row.title} onPress={() => router.push(`/settings/${page}`)} {...row} />
 
 function MessagePolicy () {
-  const saved = useQuery(meQuery).data?.dmPolicy
+  const title = 'Who can message me'
+  const me = useQuery(meQuery)
   const { mutate, isPending, variables } = useChange((dmPolicy) => updateMe({ dmPolicy }), { scope: { id: 'dmPolicy' } })
+  if (!me.data) return <Section title={title}><RowFallback query={me} /></Section>
   return (
     <ChipChoices
-      title='Who can message me'
+      title={title}
       note='They can also add you to a group.'
       options={{ friends: 'Friends', everyone: 'Everyone' }}
-      value={isPending ? variables : saved}
+      value={isPending ? variables : me.data.dmPolicy}
       onChange={mutate}
     />
   )

@@ -6,6 +6,8 @@ export const CORES = availableParallelism()
 
 const [anyEncoder, anyHelper] = [pLimit(CORES), pLimit(CORES)]
 
+export const idleCores = () => CORES - anyEncoder.activeCount
+
 /** A render queues only a few tasks at a time in a lane that all renders share, so they take turns. */
 function turnsIn (lane, signal) {
   const inTurn = pLimit(CORES)

@@ -2,7 +2,7 @@ import { SAMPLE_RATE } from '@sotto/core/edit/format'
 import { AAC_FIRST_PACKET_SEC, AAC_PACKET_SAMPLES } from '../../media/encoders.js'
 import { ffmpeg } from '../../media/ffmpeg.js'
 import { readTrack, writeMp4 } from '../../media/mp4.js'
-import { CORES } from '../tasks.js'
+import { idleCores } from '../tasks.js'
 import { ENCODE_ARGS, PLAY_BACK_ARGS } from './args.js'
 import { stereoOf } from './samples.js'
 
@@ -21,7 +21,7 @@ async function encodePart (pcm, first, end, signal) {
 
 async function encodeInParts (mix, ready, signal) {
   const packetCount = Math.ceil(mix.byteLength / PACKET_BYTES) + 1
-  const count = Math.min(CORES, Math.floor(packetCount / SHORTEST_PART_PACKETS) || 1)
+  const count = Math.min(idleCores(), Math.floor(packetCount / SHORTEST_PART_PACKETS)) || 1
   const edge = (index) => Math.round(packetCount * index / count)
   const pcm = ready.then(() => Buffer.from(mix.buffer))
   const parts = await Promise.all(Array.from({ length: count }, (_, index) => encodePart(pcm, edge(index), edge(index + 1), signal)))

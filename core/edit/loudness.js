@@ -15,24 +15,24 @@ const FLOOR = 1e-20
 const lufsOf = (power) => -0.691 + 10 * Math.log10(power)
 const mean = (values) => sum(values) / values.length
 
-function biquad ({ hz, q }, rate, numeratorOf) {
+function polesOf ({ hz, q }, rate) {
   const k = Math.tan(Math.PI * hz / rate)
   const a0 = 1 + k / q + k * k
-  return [...numeratorOf(k, a0), 2 * (k * k - 1), 1 - k / q + k * k].map((term) => term / a0)
+  return { k, a0, a1: 2 * (k * k - 1) / a0, a2: (1 - k / q + k * k) / a0 }
 }
 
 function kWeighting (rate) {
   const { gain, q } = SHELF
-  const band = Math.sqrt(gain) / q
-  return [
-    biquad(SHELF, rate, (k) => [gain + band * k + k * k, 2 * (k * k - gain), gain - band * k + k * k]),
-    biquad(HIGH_PASS, rate, (k, a0) => [a0, -2 * a0, a0])
-  ]
+  const { k, a0, a1, a2 } = polesOf(SHELF, rate)
+  const band = Math.sqrt(gain) * k / q
+  const shelf = { b0: (gain + band + k * k) / a0, b1: 2 * (k * k - gain) / a0, b2: (gain - band + k * k) / a0, a1, a2 }
+  return { shelf, highPass: polesOf(HIGH_PASS, rate) }
 }
 
 /** Runs every `stride`th sample of a stretch through both filters, whose `memory` carries on to the next stretch. */
-function weigh (samples, stride, terms, memory) {
-  const [b0, b1, b2, a1, a2, d0, d1, d2, c1, c2] = terms
+function weigh (samples, stride, { shelf, highPass }, memory) {
+  const { b0, b1, b2, a1, a2 } = shelf
+  const { a1: c1, a2: c2 } = highPass
   let shelf1 = memory[0]
   let shelf2 = memory[1]
   let pass1 = memory[2]
@@ -44,9 +44,9 @@ function weigh (samples, stride, terms, memory) {
     const shelved = b0 * sample + shelf1
     shelf1 = b1 * sample + shelf2 - a1 * shelved
     shelf2 = b2 * sample + FLOOR - a2 * shelved
-    const passed = d0 * shelved + pass1
-    pass1 = d1 * shelved + pass2 - c1 * passed
-    pass2 = d2 * shelved + FLOOR - c2 * passed
+    const passed = shelved + pass1
+    pass1 = pass2 - 2 * shelved - c1 * passed
+    pass2 = shelved + FLOOR - c2 * passed
     energy += passed * passed
     if (sample * sample > peak * peak) peak = Math.abs(sample)
   }
@@ -59,10 +59,10 @@ function weigh (samples, stride, terms, memory) {
  * `power` and its `peak`. One side counts as both. A `stride` of two reads sides that are interleaved.
  */
 export function createMeter (rate, stride = 1) {
-  const terms = Float64Array.from(kWeighting(rate).flat())
+  const filters = kWeighting(rate)
   const memories = [new Float64Array(4), new Float64Array(4)]
   return (sides) => {
-    const each = sides.map((samples, side) => weigh(samples, stride, terms, memories[side]))
+    const each = sides.map((samples, side) => weigh(samples, stride, filters, memories[side]))
     return { power: 2 * mean(each.map(({ power }) => power)), peak: Math.max(...each.map(({ peak }) => peak)) }
   }
 }

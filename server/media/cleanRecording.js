@@ -1,6 +1,6 @@
 import { FPS, FRAME } from '@sotto/core/edit/format'
 import { assertWithin, MEDIA_LIMITS, Refusal, UNREADABLE } from '@sotto/core/limits'
-import { AS_RGB, conformPicture, conformSound, COUNTING_SAMPLES, isWideColor } from './conform.js'
+import { asRgb, conformPicture, conformSound, COUNTING_SAMPLES, isWideColor } from './conform.js'
 import { AAC, AAC_FIRST_PACKET_SEC, H264, WITHOUT_SEI } from './encoders.js'
 import { ffmpeg, inputArgs, PIPED_MP4 } from './ffmpeg.js'
 import { thumbnailJpeg } from './images.js'
@@ -58,7 +58,7 @@ async function cleanPicture (video) {
 }
 
 async function firstFrame (video) {
-  const filters = `${pictureFilters(video)},${AS_RGB}`
+  const filters = `${pictureFilters(video)},${asRgb(reducedSize(video))}`
   const { bytes } = await ffmpeg([...trackArgs(video), '-vf', filters, '-frames:v', 1, '-f', 'rawvideo', 'pipe:1'])
   if (!bytes.length) throw new Refusal(UNREADABLE)
   return thumbnailJpeg({ input: bytes, raw: { ...reducedSize(video), channels: 3 } })

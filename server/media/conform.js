@@ -7,7 +7,8 @@ const HD_SIDE = 720
 
 export const AS_BT709 = 'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709'
 
-export const AS_RGB = 'scale=in_color_matrix=bt709:in_range=tv:flags=bilinear+accurate_rnd+full_chroma_int,format=rgb24'
+export const asRgb = ({ width, height }) =>
+  `scale=${width}:${height}:in_color_matrix=bt709:in_range=tv:flags=bicubic+accurate_rnd+full_chroma_int,format=rgb24`
 
 /** Times sound by counting its samples, because a recorder's timestamps wander. */
 export const COUNTING_SAMPLES = 'asetpts=N/SR/TB'

@@ -15,17 +15,27 @@ export class FfmpegError extends Error {
   name = 'FfmpegError'
 }
 
-async function run (command, args, { signal, input = [] } = {}) {
+const FIRST_EXTRA_PIPE = 3
+
+/** Where FFmpeg writes the one of `extras` with this index. */
+export const extraPipe = (index) => `pipe:${FIRST_EXTRA_PIPE + index}`
+
+function gather (child, stream, mostBytes) {
+  const chunks = []
+  stream.on('data', (chunk) => stream.bytesRead > mostBytes ? child.kill('SIGKILL') : chunks.push(chunk))
+  return () => Buffer.concat(chunks.splice(0))
+}
+
+async function run (command, args, { signal, input = [], extraCount = 0 } = {}) {
   signal?.throwIfAborted()
   // Without `no_proxy`, FFmpeg would fetch the gateway's addresses through the machine's proxy.
   const env = { ...process.env, no_proxy: '*' }
-  const child = spawn(command, args.map(String), { env, signal, killSignal: 'SIGKILL' })
+  const child = spawn(command, args.map(String), { env, signal, killSignal: 'SIGKILL', stdio: Array(FIRST_EXTRA_PIPE + extraCount).fill('pipe') })
   // Not spawn's own `timeout`, which keeps the process alive if the command is missing.
   const timer = setTimeout(() => child.kill('SIGKILL'), LIMITS[command].ms)
   if (child.pid) setPriority(child.pid, Math.min(getPriority() + NICENESS, constants.priority.PRIORITY_LOW))
-  const chunks = []
+  const outputs = [child.stdout, ...child.stdio.slice(FIRST_EXTRA_PIPE)].map((stream) => gather(child, stream, LIMITS[command].bytes))
   let log = ''
-  child.stdout.on('data', (chunk) => child.stdout.bytesRead > LIMITS[command].bytes ? child.kill('SIGKILL') : chunks.push(chunk))
   child.stderr.on('data', (text) => { log = (log + text).slice(-LOG_TAIL) })
   // A child that stops reading says why with its exit code.
   pipeline(input, child.stdin).catch(() => {})
@@ -34,10 +44,14 @@ async function run (command, args, { signal, input = [] } = {}) {
   if (child.killed) throw new Refusal('This file is too long or too heavy to process')
   if (code === null) throw new Error(`${command} was stopped by ${child.signalCode}`)
   if (code !== 0) throw new FfmpegError(log)
-  return { bytes: Buffer.concat(chunks.splice(0)), log }
+  const [bytes, ...extras] = outputs.map((take) => take())
+  return { bytes, extras, log }
 }
 
-/** Gives the `bytes` that FFmpeg wrote out and the end of its `log`. Options: `signal`, and `input`: buffers, or promises of them. */
+/**
+ * Gives the `bytes` that FFmpeg wrote out, `extraCount` more outputs as `extras`, and the end of its `log`.
+ * The other options are `signal`, and `input`: buffers, or promises of them.
+ */
 export const ffmpeg = (args, options) => run('ffmpeg', ['-nostdin', '-hide_banner', '-nostats', '-v', 'error', ...args], options)
 
 export const ffprobe = (args, options) => run('ffprobe', ['-v', 'error', ...args], options)

@@ -3,7 +3,7 @@ import { once } from 'node:events'
 import { Worker } from 'node:worker_threads'
 import sharp from 'sharp'
 
-const THUMBNAIL_SIDE = 1280
+export const THUMBNAIL_SIDE = 1280
 const JPEG_START_BYTES = 2
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff']
 

@@ -3,9 +3,9 @@ import { panesOf } from '@sotto/core/edit/layout'
 import { musicIdOf, partsOf, sourceIdOf } from '@sotto/core/edit/sources'
 import { Refusal } from '@sotto/core/limits'
 import { imageOf, openImage } from '../media/images.js'
+import { isOwnFile, openOwnFile } from '../media/ownFiles.js'
 import { NO_PICTURE, NO_SOUND, probe } from '../media/probe.js'
 import { readFileBytes } from '../media/store.js'
-import { openVibe } from '../media/storedVibe.js'
 import { blaming } from './blame.js'
 import { backgroundPixels, overlayPixels } from './stills.js'
 
@@ -42,8 +42,7 @@ const soundUsesOf = (edit) => [
 
 async function openFile (file, { gateway, signal }) {
   if (file.kind === 'image') return { image: await openImage(await readFileBytes(file)) }
-  // Only a post's own file is known to come from this render, and so to be safe to copy from.
-  return file.attachedType === 'post' ? openVibe(file, gateway) : probe(file, gateway, signal)
+  return isOwnFile(file) ? openOwnFile(file, gateway) : probe(file, gateway, signal)
 }
 
 /**

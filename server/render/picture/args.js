@@ -1,8 +1,9 @@
 import { FPS, FRAME } from '@sotto/core/edit/format'
 import { even } from '@sotto/core/edit/layout'
-import { AS_BT709, AS_RGB } from '../../media/conform.js'
+import { AS_BT709, asRgb } from '../../media/conform.js'
 import { H264 } from '../../media/encoders.js'
 import { PIPED_MP4 } from '../../media/ffmpeg.js'
+import { THUMBNAIL_SIDE } from '../../media/images.js'
 import { drawStill } from './clip.js'
 import { timedGradeFilters } from './color.js'
 import { byRuns, enabledFor, perFrame, runsOf } from './frames.js'
@@ -53,5 +54,7 @@ const gopLength = (frames) => Math.ceil(frames / Math.max(1, Math.round(frames /
 export const spanArgs = (span, edit, assets) =>
   [...drawingArgs(span, edit, assets, [AS_BT709]), '-threads', span.threads, ...H264, '-g', gopLength(lengthOf(span)), ...PIPED_MP4]
 
-/** The same for a one-frame span, as RGB. */
-export const coverArgs = (span, edit, assets) => [...drawingArgs(span, edit, assets, [AS_RGB]), '-f', 'rawvideo', 'pipe:1']
+export const COVER = { width: THUMBNAIL_SIDE * FRAME.width / FRAME.height, height: THUMBNAIL_SIDE, channels: 3 }
+
+/** FFmpeg's arguments for a one-frame span, as the pixels of a cover. */
+export const coverArgs = (span, edit, assets) => [...drawingArgs(span, edit, assets, [asRgb(COVER)]), '-f', 'rawvideo', 'pipe:1']

@@ -1,4 +1,4 @@
-import { FPS, FRAME, frameShownAt } from '@sotto/core/edit/format'
+import { FPS, frameShownAt } from '@sotto/core/edit/format'
 import { sourceIdOf } from '@sotto/core/edit/sources'
 import { slotAt } from '@sotto/core/edit/timeline'
 import { Refusal, UNREADABLE } from '@sotto/core/limits'
@@ -10,7 +10,7 @@ import { refuseUnreadable } from '../../media/probe.js'
 import { preparePictures } from '../assets.js'
 import { blaming } from '../blame.js'
 import { CORES } from '../tasks.js'
-import { coverArgs, spanArgs } from './args.js'
+import { COVER, coverArgs, spanArgs } from './args.js'
 import { lengthOf, planSpans } from './plan.js'
 
 const forClipOf = ({ slot }, work) => blaming({ role: 'clip', index: slot.index }, () => work().catch(refuseUnreadable))
@@ -65,7 +65,7 @@ function renderCover (assets, { edit, signal, aside }) {
   return forClipOf(span, async () => {
     const { bytes } = await aside(() => ffmpeg(coverArgs(span, edit, assets), { signal }))
     if (!bytes.length) throw new Refusal(UNREADABLE)
-    return thumbnailJpeg({ input: bytes, raw: { ...FRAME, channels: 3 } })
+    return thumbnailJpeg({ input: bytes, raw: COVER })
   })
 }
 

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '@sotto/core/edit/format'
+import { setImmediate } from 'node:timers/promises'
 import { AAC_FIRST_PACKET_SEC, AAC_PACKET_SAMPLES } from '../../media/encoders.js'
 import { ffmpeg } from '../../media/ffmpeg.js'
 import { readTrack, writeMp4 } from '../../media/mp4.js'
@@ -30,6 +31,8 @@ async function encodeInParts (mix, ready, signal) {
 
 /** Encodes the mix once it is `ready`, starting FFmpeg meanwhile. Gives the AAC `track`, and what is `heard` when it plays. */
 export async function encodeMix (mix, ready, signal) {
+  // What the mix is waiting for gets to start first.
+  await Promise.race([ready, setImmediate()])
   const encoding = encodeInParts(mix, ready, signal)
   const input = [encoding.then((audio) => writeMp4({ audio }))]
   const [track, { bytes }] = await Promise.all([encoding, ffmpeg(PLAY_BACK_ARGS, { signal, input }), ready, ...input])

@@ -9,23 +9,47 @@ import { addToMix } from './mixdown.js'
 import { planSounds } from './plan.js'
 import { msAt, samplesIn, stereoOf } from './samples.js'
 
-async function play (mix, sound, signal) {
+// Starting FFmpeg costs more than decoding most sounds does.
+const SOUNDS_PER_RUN = 8
+
+async function decodeTogether (sounds, signal) {
+  const reads = sounds.flatMap((sound) => sound.reads.map((read) => ({ sound, ...read })))
+  return (await ffmpeg(readArgs(reads), { signal, extraCount: reads.length }).catch(refuseUnreadable)).extras.map(stereoOf)
+}
+
+// Only a sound that fails by itself can be named as the cause.
+async function decodeApart (sounds, signal) {
+  const decoded = []
+  for (const sound of sounds) decoded.push(...await blaming(sound, () => decodeTogether([sound], signal)))
+  return decoded
+}
+
+async function play (mix, sound, decoded) {
   const end = samplesIn(sound.endMs)
   let at = samplesIn(sound.startMs)
-  for (const read of sound.reads) {
-    const stereo = stereoOf((await ffmpeg(readArgs(sound, read), { signal }).catch(refuseUnreadable)).bytes)
+  for (const [index, stereo] of decoded.entries()) {
     do {
       const until = Math.min(at + stereo.length / 2, end)
       // A track that runs out early fades there, as it would at a cut.
       await addToMix(mix, sound.loops ? sound : { ...sound, endMs: msAt(until) }, stereo, at, until)
       at = until
-    } while (read.repeats && stereo.length && at < end)
+    } while (sound.reads[index].repeats && stereo.length && at < end)
   }
 }
 
+async function playAll (mix, sounds, { signal, aside }) {
+  const runs = []
+  while (sounds.length) runs.push(sounds.splice(0, SOUNDS_PER_RUN))
+  await Promise.all(runs.map((run) => aside(async () => {
+    const decoded = await decodeTogether(run, signal).catch(() => decodeApart(run, signal))
+    for (const sound of run) await play(mix, sound, decoded.splice(0, sound.reads.length))
+  })))
+}
+
 /** The Vibe's AAC track. Every sound is placed by sample in one mix, so nothing drifts however many cuts there are. */
-export async function renderSound (media, { edit, signal, aside }) {
+export function renderSound (media, job) {
+  const { edit, signal } = job
   const mix = new Float32Array(2 * samplesIn(durationOf(edit.clips)))
-  await Promise.all(planSounds(edit, media).map((sound) => blaming(sound, () => aside(() => play(mix, sound, signal)))))
-  return master(mix, (ready) => encodeMix(mix, ready, signal))
+  const mixing = playAll(mix, planSounds(edit, media), job)
+  return master(mix, (ready) => encodeMix(mix, ready, signal), { mixing })
 }

@@ -15,16 +15,17 @@ function faderOn (mix, maxBoostDb) {
   const allowed = (gainDb) => Math.min(gainDb, maxBoostDb - boostDb)
   return {
     shortfallOf: async (stereo) => allowed(LOUDNESS.targetLufs - loudnessOf(await stepsIn(stereo))),
-    async move (wantedDb, ceilingDb) {
+    move (wantedDb, ceilingDb) {
       const gainDb = allowed(wantedDb)
       boostDb += gainDb
-      await amplifyUnder(mix, gainDb, ceilingDb)
+      return amplifyUnder(mix, gainDb, ceilingDb)
     }
   }
 }
 
 async function level (mix, fader, ceilingDb, toleranceLu) {
-  await fader.move(await fader.shortfallOf(mix), ceilingDb)
+  const lostDb = await fader.move(await fader.shortfallOf(mix), ceilingDb)
+  if (lostDb < toleranceLu / 8) return
   for (let pass = 0; pass < MOST_CORRECTIONS; pass++) {
     const shortfallDb = await fader.shortfallOf(mix)
     if (shortfallDb < toleranceLu / 2) return
@@ -34,13 +35,13 @@ async function level (mix, fader, ceilingDb, toleranceLu) {
 }
 
 /**
- * Levels the mix with one gain, limits its peaks and gives it encoded. `encode(ready)` promises that `track`, and what
- * is `heard` when it plays. Encoding moves both loudness and peaks, so that is measured, and corrected until it holds.
+ * Once any `mixing` is done, levels the mix with one gain, limits its peaks and gives it encoded. `encode(ready)` promises
+ * that `track`, and what is `heard` of it. Encoding moves loudness and peaks, so that is measured, and corrected until it holds.
  */
-export async function master (mix, encode, { maxBoostDb = LOUDNESS.maxBoostDb, toleranceLu = TOLERANCE_LU } = {}) {
+export async function master (mix, encode, { mixing, maxBoostDb = LOUDNESS.maxBoostDb, toleranceLu = TOLERANCE_LU } = {}) {
   const fader = faderOn(mix, maxBoostDb)
   let ceilingDb = LOUDNESS.truePeakDb - ENCODER_HEADROOM_DB
-  let levelling = level(mix, fader, ceilingDb, toleranceLu)
+  let levelling = Promise.resolve(mixing).then(() => level(mix, fader, ceilingDb, toleranceLu))
 
   for (let pass = 0; ; pass++) {
     const { track, heard } = await encode(levelling)

@@ -56,15 +56,19 @@ function ease (gains) {
   for (let at = 1; at < gains.length; at++) gains[at] = Math.min(gains[at], gains[at - 1] * RELEASE_PER_BLOCK)
 }
 
+/** Gives the energy that the block had before. */
 function ramp (stereo, from, to, firstGain, lastGain) {
   const slope = (lastGain - firstGain) / BLOCK
+  let energy = 0
   for (let at = 2 * from, gain = firstGain; at < 2 * to; at += 2, gain += slope) {
+    energy += stereo[at] * stereo[at] + stereo[at + 1] * stereo[at + 1]
     stereo[at] *= gain
     stereo[at + 1] *= gain
   }
+  return energy
 }
 
-/** Applies a gain in place, easing it down around any true peak that would pass the ceiling. */
+/** Applies a gain in place, easing it down around any true peak that would pass the ceiling. Gives the dB that the easing cost. */
 export async function amplifyUnder (stereo, gainDb, ceilingDb) {
   const [gain, ceiling] = [gainDb, ceilingDb].map(gainOfDb)
   const peaks = await peaksNear(stereo, ceiling / gain)
@@ -75,5 +79,11 @@ export async function amplifyUnder (stereo, gainDb, ceilingDb) {
   edges[0] = edges[peaks.length] = Math.min(edges[0], edges[peaks.length])
   ease(edges)
 
-  await forEachBlock(0, stereo.length / 2, BLOCK, (from, to, block) => ramp(stereo, from, to, edges[block], edges[block + 1]))
+  const energies = { wanted: Number.EPSILON, got: Number.EPSILON }
+  await forEachBlock(0, stereo.length / 2, BLOCK, (from, to, block) => {
+    const energy = ramp(stereo, from, to, edges[block], edges[block + 1])
+    energies.wanted += energy * gain * gain
+    energies.got += energy * edges[block] * edges[block + 1]
+  })
+  return 10 * Math.log10(energies.wanted / energies.got)
 }

@@ -18,8 +18,9 @@ export const isWideColor = (picture) => isHdr(picture) || WIDE_PRIMARIES.include
 // Players read an untagged picture as BT.601 unless it is HD.
 const matrixOf = ({ color, width, height }) => MATRICES[color.matrix] ?? (Math.min(width, height) < HD_SIDE ? 'bt601' : 'bt709')
 
-const scaler = (size, range, from, to) =>
-  `scale=${size}:flags=bicubic:in_range=${range}:out_range=tv:in_color_matrix=${from}:out_color_matrix=${to}`
+const resizer = (size) => `scale=${size}:flags=bicubic`
+
+const scaler = (size, range, from, to) => `${resizer(size)}:in_range=${range}:out_range=tv:in_color_matrix=${from}:out_color_matrix=${to}`
 
 function scaleFilters (picture, size) {
   const range = picture.color.range === 'pc' ? 'pc' : 'tv'
@@ -28,7 +29,9 @@ function scaleFilters (picture, size) {
     return [...deep, ...toneMapFilters(picture.toneTablePath), AS_BT709, scaler('iw:ih', 'tv', 'bt709', 'bt709')]
   }
   const gamut = ['format=yuv420p', `colorspace=all=bt709:iall=bt709:irange=tv:iprimaries=${picture.color.primaries}`]
-  return [scaler(size, range, matrixOf(picture), 'bt709'), ...isWideColor(picture) ? gamut : []]
+  // Asked about colour, `scale` copies even a frame that needs nothing done.
+  const isBt709 = range === 'tv' && picture.color.matrix === 'bt709'
+  return [isBt709 ? resizer(size) : scaler(size, range, matrixOf(picture), 'bt709'), ...isWideColor(picture) ? gamut : []]
 }
 
 function turnFilters ({ swaps, mirrorsX, mirrorsY }) {

@@ -48,17 +48,19 @@ export function drawClip (context, { slot: { clip }, playedMs }, count) {
   const { graph, edit, assets } = context
   const pictureOf = (part) => assets.pictures.get(sourceIdOf(part))
   const panes = panesOf(clip, pictureOf, FRAME)
-  const drawn = lasting(panes.every(({ part }) => pictureOf(part).isStill) ? 1 : count)
+  const isStill = panes.every(({ part }) => pictureOf(part).isStill)
+  const drawn = lasting(isStill ? 1 : count)
   const look = edit.filter ? gradeFilters(FILTERS[edit.filter].grade) : []
 
   function drawPane (under, { part, crop, box }) {
     const picture = pictureOf(part)
     const source = picture.isStill ? openStill(graph, picture) : openVideo(context, picture, { clip, part, playedMs })
-    const pane = graph.pipe(source, [...conformPicture(picture, box, crop), ...look, ...drawn])
+    // A frame that may be held is shared, so whatever draws on it must copy it. The look comes last, and makes that copy.
+    const pane = graph.pipe(source, [...conformPicture(picture, box, crop), ...drawn, ...look])
     const hidesAll = box.width === FRAME.width && box.height === FRAME.height && !picture.hasAlpha
     // `xstack` only copies, where `overlay` blends every pixel.
     const laying = picture.hasAlpha ? `overlay=${box.x}:${box.y}` : `xstack=layout=0_0|${box.x}_${box.y}`
     return hidesAll ? pane : graph.pipe([under ?? graph.pipe(drawBackground(context), drawn), pane], [laying])
   }
-  return graph.pipe(panes.reduce(drawPane, null), lasting(count))
+  return graph.pipe(panes.reduce(drawPane, null), isStill ? lasting(count) : [])
 }

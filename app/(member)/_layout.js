@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router'
-import { useLiveChats } from '../../src/hooks/useLiveChats'
+import { useRealtime } from '../../src/hooks/useRealtime'
 import '../../src/outbox/posts'
 
 export default function MemberLayout () {
-  useLiveChats()
+  useRealtime()
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name='(tabs)' />

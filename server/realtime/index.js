@@ -15,13 +15,13 @@ const admitWith = (db) => async (socket, next) => {
   }
 }
 
-/** Serves Socket.IO on the API's port until the API closes. Each socket is in one room: its session's id. */
+/** Serves Socket.IO on the API's port until the API closes. Each socket is in two rooms: its session's id and its member's. */
 export async function attachRealtime (api, services) {
   const io = new Server(api.server, { serveClient: false, cors: { origin: services.settings.appOrigins } })
   const routeEvents = await createEventRouter(services)
   io.use(admitWith(services.db))
   io.on('connection', (socket) => {
-    socket.join(socket.data.session.id)
+    socket.join([socket.data.session.id, socket.data.session.userId])
     routeEvents(socket)
   })
 
@@ -29,7 +29,11 @@ export async function attachRealtime (api, services) {
   const dropClients = () => io.sockets.sockets.forEach((socket) => socket.conn.close())
   const relay = createRelay(io, services, dropClients)
   const stopListening = await listenForNotices(services, {
-    onNotice: (notice) => notice.endedSessionId ? io.in(notice.endedSessionId).disconnectSockets(true) : relay(notice),
+    onNotice (notice) {
+      if (notice.endedSessionId) io.in(notice.endedSessionId).disconnectSockets(true)
+      else if (notice.settledPostId) io.to(notice.authorId).emit('post:settled', { postId: notice.settledPostId })
+      else relay(notice)
+    },
     onGap: dropClients
   })
 

@@ -3,7 +3,7 @@ import { Refusal } from '@sotto/core/limits'
 import sql from 'sql-template-tag'
 import { ApiError, found, storageFull } from '../../errors.js'
 import { requireRemixable } from '../../publishing/checks.js'
-import { isProcessing, publish } from '../../publishing/publish.js'
+import { announceSettled, isProcessing, publish } from '../../publishing/publish.js'
 import { render } from '../../render/index.js'
 
 const TRIES = 3
@@ -47,7 +47,7 @@ export default async function renderPost (context) {
   const post = await db.row(sql`select id, author_id, kind, edit from posts where ${isProcessing(postId)}`)
   if (!post) return
   async function fail (reason) {
-    await db.rows(sql`update posts set status = 'failed', failure = ${reason} where ${isProcessing(postId)}`)
+    await db.rows(sql`update posts set status = 'failed', failure = ${reason} where ${isProcessing(postId)} returning ${announceSettled(post)}`)
   }
   // Only a job that killed its worker gets past its tries.
   if (job.attempts > TRIES) return fail(OUR_FAULT)

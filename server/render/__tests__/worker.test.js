@@ -6,6 +6,8 @@ import path from 'node:path'
 import { test } from 'node:test'
 import sql from 'sql-template-tag'
 import { download, ok, publishPost, settled, submitPost, upload } from '../../../dev/apiClient.js'
+import { goOnline } from '../../../test/helpers/chat.js'
+import { eventually } from '../../../test/helpers/eventually.js'
 import { makeClip, makePhoto, makeTone } from '../../../test/helpers/footage.js'
 import { plaintextUnder } from '../../../test/helpers/plaintext.js'
 import renderPost from '../../jobs/tasks/renderPost.js'
@@ -79,4 +81,13 @@ test('a render reports its progress, and stops when it is aborted', async () => 
   const sources = new Map([[file.key, file]])
   await assert.rejects(render({ kind: 'vibe', edit, sources, onProgress, signal: stopper.signal }), { name: 'AbortError' })
   assert.deepEqual(reports.slice(0, 2), [1 / 60, 2 / 60])
+})
+
+test('the author, and nobody else, hears when a post is published or fails', async () => {
+  const [mine, theirs] = await Promise.all([author, await server.member()].map(goOnline))
+  const good = await publishPost(author, { project: { clips: [clipOf(await video(clip))] } })
+  const bad = await failed({ clips: [clipOf(await audio(makeTone()))] })
+  await eventually(() => mine.heard('post:settled').some(({ postId }) => postId === bad.id))
+  assert.deepEqual(mine.heard('post:settled'), [{ postId: good.id }, { postId: bad.id }])
+  assert.deepEqual(theirs.heard('post:settled'), [])
 })

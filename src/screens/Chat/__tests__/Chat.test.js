@@ -7,7 +7,7 @@ import { createRealtimeStandIn } from '../../../../test/phone/standIns/realtime'
 import { api } from '../../../api/client'
 import { queryClient } from '../../../api/queryClient'
 import { downloadFile, fileUri } from '../../../device/files'
-import { useLiveChats } from '../../../hooks/useLiveChats'
+import { useRealtime } from '../../../hooks/useRealtime'
 import { servicesAtom, sessionAtom, store } from '../../../state'
 
 jest.mock('expo-audio', () => {
@@ -30,7 +30,7 @@ const MESSAGE = { id: 'first', position: 0, senderId: 'ben', sender: BEN, create
 let server
 
 function LiveChat () {
-  useLiveChats()
+  useRealtime()
   return <QueryClientProvider client={queryClient}><Chat id='chat' /></QueryClientProvider>
 }
 

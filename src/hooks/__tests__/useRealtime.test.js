@@ -11,7 +11,7 @@ import { messageOutbox, sendAttachment, sendText } from '../../outbox/messages'
 import { servicesAtom, sessionAtom, store } from '../../state'
 import { notifyFailure } from '../../utils/notify'
 import { createRealtimeStandIn } from '../../../test/phone/standIns/realtime'
-import { useLiveChats } from '../useLiveChats'
+import { useRealtime } from '../useRealtime'
 
 jest.mock('../../api/media', () => ({ ...jest.requireActual('../../api/media'), uploadFile: jest.fn() }))
 jest.mock('../../device/compressVideo', () => ({ compressVideo: jest.fn() }))
@@ -37,7 +37,7 @@ beforeEach(async () => {
   })
   server = createRealtimeStandIn()
   store.set(servicesAtom, { apiUrl: 'https://sotto.test', connectRealtime: server.connectRealtime })
-  renderHook(useLiveChats)
+  renderHook(useRealtime)
   await signIn('ana')
 })
 

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai'
 import { useEffect } from 'react'
 import { cacheMessage, cacheReceipt, refreshChats } from '../api/chatCache'
+import { postQuery } from '../api/posts'
 import { queryClient } from '../api/queryClient'
 import { openRealtime } from '../api/realtime'
 import { endTyping, showTyping } from '../api/typing'
@@ -28,11 +29,12 @@ const listenersFor = (session) => ({
     queryClient.resetQueries({ queryKey: ['chats', conversationId], type: 'inactive' })
     refreshChats(conversationId)
     refreshChats('overview')
-  }
+  },
+  'post:settled': ({ postId }) => queryClient.prefetchQuery(postQuery(postId))
 })
 
 /** Keeps the member connected while the server can be reached. A socket that outlived its network would swallow sends. */
-export function useLiveChats () {
+export function useRealtime () {
   const session = useAtomValue(sessionAtom)
   const isReachable = useAtomValue(isReachableAtom)
   useEffect(() => {

@@ -8,8 +8,8 @@ export const WITHOUT_SEI = ['-bsf:v', 'filter_units=remove_types=6']
  * `stitchable` makes separate encodes share their headers.
  */
 export const H264 = [
-  '-c:v', 'libx264', '-preset', 'superfast', '-crf', 23, '-sc_threshold', 0,
-  '-x264-params', 'stitchable=1:mbtree=1:rc-lookahead=4:aq-strength=0.5:bframes=0:weightp=0:partitions=none',
+  '-c:v', 'libx264', '-preset', 'superfast', '-crf', 23.5, '-sc_threshold', 0,
+  '-x264-params', 'stitchable=1:mbtree=1:rc-lookahead=3:sync-lookahead=0:aq-strength=0.5:bframes=0:weightp=0:partitions=none',
   '-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709', '-color_range', 'tv', '-chroma_sample_location', 'left',
   ...WITHOUT_SEI
 ]

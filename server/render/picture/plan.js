@@ -5,7 +5,7 @@ import { slotsOf } from '@sotto/core/edit/timeline'
 import { clamp, sum } from '@sotto/core/numbers'
 
 const LONGEST_SPAN_SEC = 8
-const LAST_THREADS = 3
+const LAST_THREADS = 2
 const SAME_SEC = SAME_TIME_MS / 1000
 
 export const lengthOf = ({ startFrame, endFrame }) => endFrame - startFrame

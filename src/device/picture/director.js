@@ -2,7 +2,7 @@ import { FRAME_MS, frameShownAt, frameStartMs } from '@sotto/core/edit/format'
 import { resolve } from '@sotto/core/edit/resolve'
 import { frameCountOf } from '@sotto/core/edit/timeline'
 import { createCast } from './cast'
-import { clipsAfter, withinBudget } from './lookahead'
+import { clipsAfter, framesSoonDue, withinBudget } from './lookahead'
 import { openArt } from './overlays/art'
 import { panesIn, shotAt, withArtKey } from './shot'
 
@@ -44,7 +44,9 @@ export function createDirector ({ stage, clock, uriOf, onStatus }) {
     const now = frameStartMs(take.frameNumber)
     const isRunning = take.isPlaying && now > slot.startMs - HEAD_START_MS && now < slot.endMs - 1.5 * FRAME_MS
     const width = box.width / crop.width * take.view.pixelWidth / take.shot.frame.width
-    return { ms, rate: isRunning ? slot.clip.speed : 0, width, isPaused: !take.isPlaying }
+    const { speed } = slot.clip
+    const framesAhead = take.isPlaying ? framesSoonDue(slot, take.frameNumber) : 0
+    return { ms, rate: isRunning ? speed : 0, stepMs: speed * FRAME_MS, framesAhead, width, isPaused: !take.isPlaying }
   }
 
   function show ({ shot, roles }) {

@@ -1,72 +1,77 @@
 import { Skia } from '@shopify/react-native-skia'
-import { FRAME_MS } from '@sotto/core/edit/format'
 import { openFrameReader } from './frameReader.web'
 import { scaleSample } from './scaler.web'
 
-/** The browser's player has no clock of its own to drift: each cue picks the exact frame, and the next is made ready meanwhile. */
+// Two sums that reach the same time can differ in their last digits.
+const ROUNDING_MS = 1e-6
+
+const suits = (frame, cue) => Math.abs(frame.ms - cue.ms) < ROUNDING_MS && frame.width === cue.width && (frame.isFine || !cue.isPaused)
+
+const cuesFrom = (cue) => Array.from({ length: 1 + cue.framesAhead }, (_, step) => ({ ...cue, ms: cue.ms + step * cue.stepMs }))
+
+/** The browser's player has no clock of its own to drift: each cue picks the exact frame, and the next are made ready meanwhile. */
 export async function openPlayer (uri, { onChange, onError, retire }) {
   const reader = await openFrameReader(uri)
-  let wanted, reached, ready
+  let cues = []
+  // The one on screen and those that wait, oldest first. Frames that show the same sample share a bitmap.
+  let frames = []
+  let shown
   let isWorking = false
   let isReleased = false
 
-  const isSettled = () => Boolean(reached) && ['ms', 'rate', 'width', 'isPaused'].every((part) => reached[part] === wanted[part])
+  function keepOnly (kept) {
+    const spent = frames.filter(({ bitmap }) => !kept.some((frame) => frame.bitmap === bitmap))
+    frames = kept
+    if (spent.length) retire(() => spent.forEach(({ bitmap }) => bitmap.close()))
+  }
 
-  function dropUnshown () {
-    if (ready?.bitmap !== player.picture?.bitmap) ready.bitmap.close()
+  function showDue () {
+    const [due] = cues
+    shown = frames.findLast((frame) => suits(frame, due)) ?? frames.findLast(({ ms }) => ms < due.ms + ROUNDING_MS) ?? shown
+    keepOnly(frames.filter((frame) => frame === shown || cues.some((cue) => suits(frame, cue))))
+    if (shown?.bitmap === player.picture?.bitmap) return
+    player.picture?.image.dispose()
+    player.picture = { image: Skia.Image.MakeImageFromNativeBuffer(shown.bitmap), bitmap: shown.bitmap }
   }
 
   // Only as many pixels as will show go to the GPU.
-  async function prepare (cue) {
-    const sample = await reader.sampleAt(cue.ms)
+  async function prepare ({ ms, width, isPaused }) {
+    const sample = await reader.sampleAt(ms)
     if (isReleased) return
-    const width = Math.min(sample.displayWidth, Math.ceil(cue.width))
-    if (sample === ready?.sample && width === ready.bitmap.width && (ready.isFine || !cue.isPaused)) return
-    const bitmap = await scaleSample(sample, width, cue.isPaused)
-    dropUnshown()
-    ready = { sample, bitmap, isFine: cue.isPaused }
+    const twin = frames.find((frame) => frame.sample === sample && suits({ ...frame, ms }, { ms, width, isPaused }))
+    const bitmap = twin?.bitmap ?? await scaleSample(sample, Math.min(sample.displayWidth, Math.ceil(width)), isPaused)
+    frames.push({ ms, width, isFine: isPaused, sample, bitmap })
   }
 
-  function retirePicture () {
-    const { picture } = player
-    picture?.image.dispose()
-    retire(() => picture?.bitmap.close())
-  }
-
-  function show ({ bitmap }) {
-    if (bitmap === player.picture?.bitmap) return
-    retirePicture()
-    player.picture = { image: Skia.Image.MakeImageFromNativeBuffer(bitmap), bitmap }
-  }
-
-  async function reach (cue) {
+  async function work () {
+    const missing = cues.find((cue) => !frames.some((frame) => suits(frame, cue)))
+    if (isWorking || isReleased || !missing) return
     isWorking = true
-    await prepare(cue)
-    if (isReleased) return close()
-    show(ready)
-    reached = cue
-    onChange()
-    if (cue.rate && isSettled() && !isReleased) await prepare({ ...cue, ms: cue.ms + FRAME_MS * cue.rate })
-    if (isReleased) return close()
+    await prepare(missing)
     isWorking = false
-    player.cue(wanted)
+    if (isReleased) return close()
+    const before = shown
+    showDue()
+    if (shown !== before) onChange()
+    work().catch(onError)
   }
 
   function close () {
-    dropUnshown()
+    keepOnly([])
     return reader.close()
   }
 
   const player = {
     picture: null,
-    isSettled,
+    isSettled: () => Boolean(shown) && suits(shown, cues[0]),
     cue (cue) {
-      wanted = cue
-      if (!isWorking && !isSettled()) reach(cue).catch(onError)
+      cues = cuesFrom(cue)
+      showDue()
+      work().catch(onError)
     },
     release () {
       isReleased = true
-      retirePicture()
+      player.picture?.image.dispose()
       return close()
     }
   }

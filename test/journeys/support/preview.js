@@ -48,8 +48,8 @@ export async function previewPicture (page, name) {
   return decodeImage(await page.screenshot({ clip: await pictureIn(page, name).boundingBox() }))
 }
 
-/** Puts a project and its assets' `bytes` on the device as a draft, and opens it. Gives a reader of the project as last saved. */
-export async function openProject (page, member, project) {
+/** Puts a project and its assets' `bytes` on the device as a draft. */
+export async function storeProject (page, member, project) {
   const id = randomUUID()
   const path = `${member.id}/drafts/${id}`
   const assets = {}
@@ -59,6 +59,12 @@ export async function openProject (page, member, project) {
   }
   const draft = { version: 1, id, project: { ...project, assets }, updatedAt: Date.now() }
   await page.evaluate((entry) => localStorage.setItem(...entry), [path, JSON.stringify(draft)])
+  return { id, path }
+}
+
+/** Stores a project and opens it. Gives a reader of the project as last saved. */
+export async function openProject (page, member, project) {
+  const { id, path } = await storeProject(page, member, project)
   await page.goto(`/app/editor/${id}`)
   await pictureSettled(page)
   return () => page.evaluate((key) => JSON.parse(localStorage.getItem(key)).project, path)

@@ -3,7 +3,8 @@ import { runner } from 'node-pg-migrate'
 import path from 'node:path'
 import pg from 'pg'
 
-export async function migrate (databaseUrl) {
+/** Brings a database up to date, or only through a `count` of the migrations that it lacks. */
+export async function migrate (databaseUrl, count) {
   const dbClient = new pg.Client({ connectionString: databaseUrl })
   await dbClient.connect()
   try {
@@ -11,7 +12,7 @@ export async function migrate (databaseUrl) {
     await dbClient.query("select pg_advisory_lock(hashtext('sotto migrations'))")
     await runMigrations({ connectionString: databaseUrl })
     const dir = path.join(import.meta.dirname, '../migrations')
-    await runner({ dbClient, dir, migrationsTable: 'migrations', direction: 'up', noLock: true, log: () => {} })
+    await runner({ dbClient, dir, migrationsTable: 'migrations', direction: 'up', count, noLock: true, log: () => {} })
   } finally {
     await dbClient.end()
   }

@@ -29,5 +29,5 @@ export function toPage (rows, positionOf = (row) => [row.createdAt, row.id]) {
 
 export const searchText = boundedText(TEXT_LIMITS.search)
 
-/** Unlike LIKE, this gives no character a special meaning. */
-export const contains = (column, text) => sql`strpos(lower(${column}), lower(${text})) > 0`
+/** Ignores case, and gives no character a special meaning. */
+export const contains = (column, text) => sql`lower(${column}) like lower(${`%${text.replace(/[\\%_]/g, '\\$&')}%`})`

@@ -13,6 +13,6 @@ export async function deleteRooms (tx, condition) {
   const rooms = anyOf(await tx.rows(sql`select id from rooms where ${condition} for update`))
   await deleteRoomMedia(tx, sql`room_id = ${rooms}`)
   await tx.rows(sql`delete from comments where target_id = ${rooms}`)
-  await tx.rows(sql`delete from tallies where target_id = ${rooms}`)
   await tx.rows(sql`delete from rooms where id = ${rooms}`)
+  await tx.rows(sql`delete from tallies where target_id = ${rooms}`)
 }

@@ -5,5 +5,6 @@ import { unreadCount } from './_present.js'
 
 export default operation({
   route: 'GET /conversations/unread',
-  run: ({ db, userId }) => db.row(sql`select coalesce(sum(${unreadCount}), 0)::int as count from ${chatsOf(userId)}`)
+  run: ({ db, userId }) => db.row(sql`
+    select coalesce(sum(${unreadCount}), 0)::int as count from ${chatsOf(userId)} where chat.last_position > seat.read_position`)
 })

@@ -7,8 +7,11 @@ import { found, refused } from '../../errors.js'
 
 const ROOM_ID = sql`room.id`
 
-const seatCount = (viewer, status) => sql`(
-  select count(*)::int from room_members where room_id = room.id and status = ${status} and user_id <> all(${hiddenMemberIds(viewer)}))`
+const seatCount = (viewer, status) => sql`coalesce((
+  select total - (
+    select count(*)::int from unnest(${hiddenMemberIds(viewer)}) hidden (id)
+    where (select status from room_members where room_id = room.id and user_id = hidden.id) = counted)
+  from tallies where target_id = room.id and counted = ${status}), 0)`
 
 export const roomColumns = (viewer) => sql`
   room.id, room.owner_id, room.name, room.description, room.visibility, room.can_view_media, room.can_comment,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
+import sql from 'sql-template-tag'
 import { download, ok, upload } from '../../../../dev/apiClient.js'
 import { generate, lavfi } from '../../../../test/helpers/footage.js'
 import { startTestServer } from '../../../../test/helpers/server.js'
@@ -25,6 +26,34 @@ test('search takes % and _ as plain text, ignores case, and never lists a privat
   assert.deepEqual(await found('e_c'), ['snake_case'])
   assert.deepEqual(await found(' CARS\0'), ['100% Cars', '1000 cars'])
   assert.deepEqual(await found('\\'), [])
+})
+
+test('search finds old rooms behind hundreds of newer ones, page after page', async () => {
+  await server.db.rows(sql`
+    insert into rooms (owner_id, name, description, visibility, created_at)
+    select ${owner.id}, 'Hall ' || n, case when n % 10 = 0 then 'For Kites' else '' end, 'public', now() - n * interval '1 hour'
+    from generate_series(1, 1200) n`)
+  const found = async (search) => (await listAll(visitor, '/rooms', { search })).map((room) => room.name)
+  assert.deepEqual(await found('kites'), Array.from({ length: 120 }, (_, index) => `Hall ${10 * index + 10}`))
+  assert.deepEqual(await found('hall 1199'), ['Hall 1199'])
+})
+
+test('a room’s counts follow every change of seat, and leave out whoever the viewer can’t see', async () => {
+  const [guest, asker, leaver] = await Promise.all([1, 2, 3].map(() => server.member()))
+  const url = `/rooms/${(await makeRoom(owner, { members: [leaver] })).id}`
+  async function countsAfter (change, viewer = owner) {
+    await ok(change)
+    const { memberCount, inviteCount, requestCount } = await ok(viewer.get(url))
+    return [memberCount, inviteCount, requestCount]
+  }
+  assert.deepEqual(await countsAfter(owner.post(`${url}/invites`, { handle: guest.handle })), [2, 1, 0])
+  assert.deepEqual(await countsAfter(asker.post(`${url}/join`)), [2, 1, 1])
+  assert.deepEqual(await countsAfter(guest.post(`${url}/join`)), [3, 0, 1])
+  assert.deepEqual(await countsAfter(owner.patch(`${url}/members/${asker.id}`, { status: 'active' })), [4, 0, 0])
+  assert.deepEqual(await countsAfter(owner.patch(`${url}/members/${guest.id}`, { role: 'admin' })), [4, 0, 0])
+  assert.deepEqual(await countsAfter(asker.put(`/blocks/${guest.id}`), guest), [3, 0, 0])
+  assert.deepEqual(await countsAfter(leaver.post(`${url}/leave`)), [3, 0, 0])
+  assert.deepEqual(await countsAfter(asker.delete('/me')), [2, 0, 0])
 })
 
 test('an invite is answered by the guest alone, and a removal holds until the next invite', async () => {

@@ -1,6 +1,6 @@
 import { assertWithin, UPLOAD_LIMITS, MB } from '@sotto/core/limits'
 import { encode } from 'js-base64'
-import { fileSize, keepFile, readPart, removeFolder } from '../device/files'
+import { fileSize, keepFile, partToSend, removeFolder } from '../device/files'
 import { sessionAtom, store } from '../state'
 import { newId } from '../utils/newId'
 import { apiUrl, authHeaders, http } from './client'
@@ -45,7 +45,7 @@ export async function uploadFile ({ path, kind, name, key, onKey, onProgress, ..
   while (offset < size) {
     const start = offset
     onProgress?.(start)
-    const { headers } = await http.patch(`/media/${key}`, await readPart(path, start, Math.min(size, start + PART_BYTES)), {
+    const { headers } = await http.patch(`/media/${key}`, await partToSend(path, start, Math.min(size, start + PART_BYTES)), {
       ...config,
       timeout: PART_TIMEOUT_MS,
       headers: { ...TUS, 'Upload-Offset': start, 'Content-Type': 'application/offset+octet-stream' },

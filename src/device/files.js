@@ -57,6 +57,8 @@ export async function readPart (path, start, end) {
   }
 }
 
+export const partToSend = readPart
+
 export async function listFolder (path) {
   const folder = new Directory(Paths.document, path)
   return folder.exists ? folder.list().filter((entry) => entry instanceof File).map(({ name }) => `${path}/${name}`) : []

@@ -59,7 +59,10 @@ export const hasFile = async (path) => Boolean(await get(path, blobs))
 
 export const fileSize = async (path) => (await blobAt(path)).size
 
-export const readPart = async (path, start, end) => new Uint8Array(await (await blobAt(path)).slice(start, end).arrayBuffer())
+/** A part of a file as a request's body. The browser sends a Blob without its bytes passing through the page. */
+export const partToSend = async (path, start, end) => (await blobAt(path)).slice(start, end)
+
+export const readPart = async (...part) => new Uint8Array(await (await partToSend(...part)).arrayBuffer())
 
 export async function listFolder (path) {
   const paths = await blobs('readonly', (table) => promisifyRequest(table.getAllKeys(inFolder(path))))

@@ -18,4 +18,4 @@ const projectFor = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`, '/react-native-reanimated/plugin/', '/@react-native/babel-preset/']
 })
 
-export default { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 }
+export default { projects: ['ios', 'android'].map(projectFor), maxWorkers: 2, testTimeout: 120_000 }

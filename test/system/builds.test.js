@@ -10,19 +10,24 @@ import { ROOT } from '../helpers/processes.js'
 const scratch = await mkdtemp(path.join(tmpdir(), 'sotto-builds-'))
 after(() => rm(scratch, { recursive: true }))
 
-const expo = (cwd, ...args) => promisify(execFile)(process.execPath, [path.join(ROOT, 'node_modules/expo/bin/cli'), ...args], {
-  cwd, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', SOTTO_API_URL: 'https://sotto.example.com' }
+const expo = (cwd, args, settings) => promisify(execFile)(process.execPath, [path.join(ROOT, 'node_modules/expo/bin/cli'), ...args], {
+  cwd, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', SOTTO_API_URL: 'https://sotto.example.com', ...settings }
 })
 
 const read = (...parts) => readFile(path.join(scratch, ...parts), 'utf8')
 
 describe('the production bundles', () => {
-  // Hermes ships no bytecode compiler for Linux on Arm.
-  before(() => expo(ROOT, 'export', '--no-bytecode', '--source-maps', '--output-dir', `${scratch}/export`))
+  const exportTo = (folder, options, settings) => expo(ROOT, ['export', '--source-maps', '--output-dir', `${scratch}/${folder}`, ...options], settings)
+  before(() => Promise.all([
+    // Hermes ships no bytecode compiler for Linux on Arm.
+    exportTo('phones', ['-p', 'ios', '-p', 'android', '--no-bytecode', '--no-minify']),
+    // As `npm run build` makes it, so that the two share Metro's cache.
+    exportTo('web', ['-p', 'web'], { SOTTO_WEB_PATH: '/app' })
+  ]))
 
   for (const platform of ['ios', 'android', 'web']) {
     test(`${platform} bundles, with the Editor and nothing from dev/`, async () => {
-      const folder = `export/_expo/static/js/${platform}`
+      const folder = `${platform === 'web' ? 'web' : 'phones'}/_expo/static/js/${platform}`
       const maps = (await readdir(path.join(scratch, folder))).filter((file) => file.endsWith('.map'))
       const sources = await Promise.all(maps.map(async (map) => JSON.parse(await read(folder, map)).sources))
       const ours = sources.flat().filter((source) => !source.includes('node_modules'))
@@ -40,7 +45,7 @@ describe('the native projects', () => {
       await cp(path.join(ROOT, entry), path.join(project, entry), { recursive: true })
     }
     await symlink(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'))
-    await expo(project, 'prebuild', '--no-install')
+    await expo(project, ['prebuild', '--no-install'])
   })
 
   test('Android asks only for what Sotto uses, and backs nothing up', async () => {

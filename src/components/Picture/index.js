@@ -38,6 +38,9 @@ export default function Picture ({ label, project, size, onOverlays, ...props })
   const kit = usePictureKit()
   const [{ isBusy, overlays, faults }, setStatus] = useState({ isBusy: true })
   useLayoutEffect(() => { if (overlays) onOverlays?.(overlays) }, [overlays, onOverlays])
+  if (kit.data?.canDraw === false) {
+    return <View style={[styles.frame, size]}><Notice text='Turn on WebGL in this browser to see the picture' style={styles.cover} /></View>
+  }
   return (
     <View style={[styles.frame, size]}>
       <View role='img' aria-label={label} aria-busy={isBusy} style={size}>

@@ -4,6 +4,8 @@ import { useCallback, useLayoutEffect, useState } from 'react'
 import { freeSpentFrames } from './spentFrames'
 import { useFittedPicture } from './useFittedPicture'
 
+export const canDraw = true
+
 export default function SkiaSurface ({ ref, size }) {
   const [picture, setPicture] = useState()
   const [drawn] = useState([])

@@ -2,6 +2,8 @@ import { SkiaPictureView } from '@shopify/react-native-skia'
 import { useCallback, useEffect, useRef } from 'react'
 import { useFittedPicture } from './useFittedPicture'
 
+export const canDraw = Boolean(document.createElement('canvas').getContext('webgl2'))
+
 export default function SkiaSurface ({ ref, size }) {
   const view = useRef(null)
   const shown = useRef(null)

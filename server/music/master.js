@@ -1,4 +1,5 @@
 import { ABSOLUTE_GATE_LUFS, loudnessOf, peaksOf } from '@sotto/core/edit/loudness'
+import { LOUDNESS } from '@sotto/core/edit/mix'
 import { master } from '../render/sound/master.js'
 import { stepsIn } from '../render/sound/samples.js'
 import { SetupError } from '../setupError.js'
@@ -24,5 +25,8 @@ export async function masterTrack (source, tempo) {
   const steps = await stepsIn(samples)
   if (loudnessOf(steps) <= ABSOLUTE_GATE_LUFS) throw new SetupError('Choose a file that isn’t silent.')
   const bytes = await master(samples, (ready) => ready.then(() => encodeLoop(samples)), EXACTLY)
+  if (LOUDNESS.targetLufs - loudnessOf(await stepsIn(samples)) > 2 * EXACTLY.toleranceLu) {
+    throw new SetupError('Compress that file’s peaks first: they keep it from being as loud as the other tracks.')
+  }
   return { bytes, durationSec, bpm: tempo.bpm ?? null, beatsMs, peaks: peaksOf(steps) }
 }

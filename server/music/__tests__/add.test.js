@@ -87,5 +87,6 @@ test('files that would make no track say why', async () => {
   await assert.rejects(prepare(await makeClip()), refusal('has sound that FFmpeg can read'))
   await assert.rejects(prepare(await makeTone({ seconds: 1 })), refusal('from 2 seconds to 10 minutes'))
   await assert.rejects(prepare(await generate('wav', lavfi('anullsrc=d=2'))), refusal('isn’t silent'))
+  await assert.rejects(prepare(await generate('wav', lavfi('aevalsrc=\'not(mod(n,24000))\':d=2'))), refusal('Compress that file’s peaks'))
   await assert.rejects(prepare(await makeTone({ seconds: 2 }), lateBeat), refusal('before the track’s end'))
 })

@@ -55,6 +55,14 @@ for (const [name, [uploadIt, cause]] of Object.entries(SECOND_CLIPS)) {
   })
 }
 
+test('a take that is all noise fails the post, however much good sound is beside it', async () => {
+  const take = await generate('m4a', [...lavfi('sine=d=0.5'), '-movflags', '+faststart'])
+  const voiceovers = [{ mediaKey: await audio(take.fill(0x55, take.indexOf('mdat') + 600)) }]
+  const clips = [clipOf(await video(makeClip({ hz: 440 })), 1000)]
+  const { failure } = await failed({ clips, voiceovers, musicKey: await audio(makeTone({ format: 'm4a' })) })
+  assert.match(failure, /^Voiceover take 1 can’t be used\. .*damaged/)
+})
+
 test('a failure names whichever part of the edit is at fault', async () => {
   const faults = {
     'The music can’t be used. This file has no sound.': { musicKey: await video(good) },

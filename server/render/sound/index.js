@@ -12,15 +12,18 @@ import { msAt, samplesIn, stereoOf } from './samples.js'
 // Starting FFmpeg costs more than decoding most sounds does.
 const SOUNDS_PER_RUN = 8
 
-async function decodeTogether (sounds, signal) {
+function decodeTogether (sounds, signal) {
   const reads = sounds.flatMap((sound) => sound.reads.map((read) => ({ sound, ...read })))
-  return (await ffmpeg(readArgs(reads), { signal, extraCount: reads.length }).catch(refuseUnreadable)).extras.map(stereoOf)
+  return ffmpeg(readArgs(reads), { signal, extraCount: reads.length }).catch(refuseUnreadable)
 }
 
-// Only a sound that fails by itself can be named as the cause.
-async function decodeApart (sounds, signal) {
+/** The samples of each of the sounds' reads, in order. */
+async function decode (sounds, signal) {
+  const together = await decodeTogether(sounds, signal).catch(() => null)
+  if (together && !together.log) return together.extras.map(stereoOf)
+  // FFmpeg weighs damage over a whole run, so only a run of its own tells whether a sound is usable.
   const decoded = []
-  for (const sound of sounds) decoded.push(...await blaming(sound, () => decodeTogether([sound], signal)))
+  for (const sound of sounds) decoded.push(...(await blaming(sound, () => decodeTogether([sound], signal))).extras.map(stereoOf))
   return decoded
 }
 
@@ -41,7 +44,7 @@ async function playAll (mix, sounds, { signal, aside }) {
   const runs = []
   while (sounds.length) runs.push(sounds.splice(0, SOUNDS_PER_RUN))
   await Promise.all(runs.map((run) => aside(async () => {
-    const decoded = await decodeTogether(run, signal).catch(() => decodeApart(run, signal))
+    const decoded = await decode(run, signal)
     for (const sound of run) await play(mix, sound, decoded.splice(0, sound.reads.length))
   })))
 }

@@ -181,6 +181,7 @@ test('a chat’s unread count stops at 1,000, so a long absence costs no more to
   await server.db.rows(sql`
     insert into messages (id, conversation_id, position, sender_id, client_id, sealed_content)
     select gen_random_uuid(), ${chat.id}, turn, ${ben.id}, turn, '' from generate_series(1, 1200) turn`)
+  await server.db.rows(sql`update conversations set last_position = 1200 where id = ${chat.id}`)
   assert.deepEqual(await ok(ana.get('/conversations/unread')), { count: 1000 })
 })
 

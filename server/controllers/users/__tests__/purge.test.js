@@ -54,7 +54,7 @@ test('after a purge none of an account’s files are on disk, and none of its wo
   const doomed = (await server.db.rows(sql`select key from media where owner_id is not null`)).map(({ key }) => key)
   const kept = await postPhoto(friend)
   assert.equal((await stillOnDisk(doomed)).length, 10)
-  assert.deepEqual(await tablesHolding(MARK), ['circles', 'comments', 'posts', 'rooms', 'users'].map((name) => `public.${name}`))
+  assert.deepEqual(await tablesHolding(MARK), ['circles', 'comments', 'posts', 'room_members', 'rooms', 'users'].map((name) => `public.${name}`))
 
   await ok(member.delete('/me?remixes=delete'))
   assert.equal(await statusOf(server.guest.post('/accounts/restore', { phrase: member.phrase })), 404)

@@ -29,7 +29,9 @@ export const isOwnFile = (file) => ['post', 'track'].includes(file.attachedType)
  */
 export async function openOwnFile (file, gateway) {
   const read = (start, end) => gateway.bytesOf(file, start, end)
-  const input = new Input({ source: new CustomSource({ getSize: () => file.size, read, prefetchProfile: 'network' }), formats: [MP4] })
+  // A failure in reading ahead would otherwise end the process. The gateway reports it when the work is over.
+  const source = new CustomSource({ getSize: () => file.size, read, prefetchProfile: 'network', handleUnhandledError () {} })
+  const input = new Input({ source, formats: [MP4] })
   const [picture, sound] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()]
   const shared = { url: gateway.urlOfFile(file), opensByHeader: true, startSec: 0 }
   const describe = async (track) => ({ ...shared, index: track.id - 1, lengthSec: await track.computeDuration() })

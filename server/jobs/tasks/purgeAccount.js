@@ -12,7 +12,7 @@ export default function purgeAccount ({ db, settings, payload: { userId, withRem
     await deleteRoomMedia(tx, sql`author_id = ${userId}`)
     await tx.rows(sql`delete from comments where author_id = ${userId}`)
     await tx.rows(sql`delete from reports where reporter_id = ${userId}`)
-    for (const table of [sql`likes`, sql`topic_follows`, sql`room_follows`, sql`pending_purges`]) {
+    for (const table of [sql`likes`, sql`topic_follows`, sql`room_follows`, sql`room_members`, sql`pending_purges`]) {
       await tx.rows(sql`delete from ${table} where user_id = ${userId}`)
     }
     await forgetAttachments(tx, settings, userId)

@@ -3,11 +3,13 @@ import { once } from 'node:events'
 import { readFile, writeFile } from 'node:fs/promises'
 import { createServer } from 'node:http'
 import { test } from 'node:test'
+import { setTimeout } from 'node:timers/promises'
 import { crc32 } from 'node:zlib'
 import sql from 'sql-template-tag'
 import { ok, settled } from '../../../dev/apiClient.js'
 import { generate, lavfi, makeClip, makePhoto, makeTone } from '../../../test/helpers/footage.js'
 import { withGateway } from '../../media/gateway.js'
+import { openOwnFile } from '../../media/ownFiles.js'
 import { probe } from '../../media/probe.js'
 import { audio, author, clipOf, failed, image, published, server, video } from './_studio.js'
 
@@ -100,9 +102,23 @@ test('a failed post keeps its uploads for a retry, and the worker carries on', a
   assert.equal((await published({ clips: [clipOf(await video(good))] })).status, 'published')
 })
 
-test('damage on the server’s own disk is an error, not the member’s fault or a shorter clip', async () => {
-  const [file] = await server.media.find(sql`key = ${await video(busy('mkv', ['-live', 1]))}`)
+async function storedWithDamagedEnd (making) {
+  const [file] = await server.media.find(sql`key = ${await video(making)}`)
   const stored = await readFile(file.path)
   await writeFile(file.path, stored.fill(0, stored.length - 100))
+  return file
+}
+
+test('damage on the server’s own disk is an error, not the member’s fault or a shorter clip', async () => {
+  const file = await storedWithDamagedEnd(busy('mkv', ['-live', 1]))
   await assert.rejects(withGateway((gateway) => probe(file, gateway)), /authenticate/)
+})
+
+test('damage that is met while reading ahead in a Vibe fails that render, and not the process', async () => {
+  const tracks = [...lavfi('nullsrc=s=320x240,noise=alls=99:allf=t'), ...lavfi('anullsrc'), '-t', 2]
+  const file = await storedWithDamagedEnd(generate('mp4', [...tracks, '-preset', 'ultrafast', '-g', 1, '-movflags', '+faststart']))
+  await assert.rejects(withGateway(async (gateway) => {
+    const { keyframeSecs, gops } = (await openOwnFile(file, gateway)).video
+    for (const sec of keyframeSecs) await gops.read(sec).then(() => setTimeout(20))
+  }), /authenticate/)
 })

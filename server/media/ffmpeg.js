@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises'
 const LIMITS = { ffmpeg: { ms: 10 * 60_000, bytes: 1024 * MB }, ffprobe: { ms: 2 * 60_000, bytes: 64 * MB } }
 const LOG_TAIL = 8000
 // Below the server's own priority, so the API answers while every core encodes.
-const NICENESS = 5
+const NICENESS = { urgent: 1, usual: 10 }
 const CONTAINERS = 'mov,matroska,avi,mp3,aac,wav,aiff,caf,flac,ogg,amr'
 
 /** FFmpeg gave up on its input. The message is the end of its log. */
@@ -26,14 +26,14 @@ function gather (child, stream, mostBytes) {
   return () => Buffer.concat(chunks.splice(0))
 }
 
-async function run (command, args, { signal, input = [], extraCount = 0 } = {}) {
+async function run (command, args, { signal, input = [], extraCount = 0, urgency = 'usual' } = {}) {
   signal?.throwIfAborted()
   // Without `no_proxy`, FFmpeg would fetch the gateway's addresses through the machine's proxy.
   const env = { ...process.env, no_proxy: '*' }
   const child = spawn(command, args.map(String), { env, signal, killSignal: 'SIGKILL', stdio: Array(FIRST_EXTRA_PIPE + extraCount).fill('pipe') })
   // Not spawn's own `timeout`, which keeps the process alive if the command is missing.
   const timer = setTimeout(() => child.kill('SIGKILL'), LIMITS[command].ms)
-  if (child.pid) setPriority(child.pid, Math.min(getPriority() + NICENESS, constants.priority.PRIORITY_LOW))
+  if (child.pid) setPriority(child.pid, Math.min(getPriority() + NICENESS[urgency], constants.priority.PRIORITY_LOW))
   const outputs = [child.stdout, ...child.stdio.slice(FIRST_EXTRA_PIPE)].map((stream) => gather(child, stream, LIMITS[command].bytes))
   let log = ''
   child.stderr.on('data', (text) => { log = (log + text).slice(-LOG_TAIL) })
@@ -50,11 +50,11 @@ async function run (command, args, { signal, input = [], extraCount = 0 } = {}) 
 
 /**
  * Gives the `bytes` that FFmpeg wrote out, `extraCount` more outputs as `extras`, and the end of its `log`.
- * The other options are `signal`, and `input`: buffers, or promises of them.
+ * `input` is buffers, or promises of them. `urgency` is 'urgent' for a short run that others wait on. It also takes a `signal`.
  */
 export const ffmpeg = (args, options) => run('ffmpeg', ['-nostdin', '-hide_banner', '-nostats', '-v', 'error', ...args], options)
 
-export const ffprobe = (args, options) => run('ffprobe', ['-v', 'error', ...args], options)
+export const ffprobe = (args, options) => run('ffprobe', ['-v', 'error', ...args], { ...options, urgency: 'urgent' })
 
 /** Opens a track's gateway address as an ordinary container, which can name no other file. */
 export const inputArgs = ({ url, opensByHeader }) => [

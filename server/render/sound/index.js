@@ -14,7 +14,7 @@ const SOUNDS_PER_RUN = 8
 
 function decodeTogether (sounds, signal) {
   const reads = sounds.flatMap((sound) => sound.reads.map((read) => ({ sound, ...read })))
-  return ffmpeg(readArgs(reads), { signal, extraCount: reads.length }).catch(refuseUnreadable)
+  return ffmpeg(readArgs(reads), { signal, extraCount: reads.length, urgency: 'urgent' }).catch(refuseUnreadable)
 }
 
 /** The samples of each of the sounds' reads, in order. */

@@ -9,7 +9,7 @@ export const WITHOUT_SEI = ['-bsf:v', 'filter_units=remove_types=6']
  */
 export const H264 = [
   '-c:v', 'libx264', '-preset', 'superfast', '-crf', 23.5, '-sc_threshold', 0,
-  '-x264-params', 'stitchable=1:mbtree=1:rc-lookahead=3:sync-lookahead=0:aq-strength=0.5:bframes=0:weightp=0:partitions=none',
+  '-x264-params', 'stitchable=1:mbtree=1:rc-lookahead=3:sync-lookahead=0:aq-mode=0:bframes=0:weightp=0:partitions=none',
   '-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709', '-color_range', 'tv', '-chroma_sample_location', 'left',
   ...WITHOUT_SEI
 ]

@@ -3,9 +3,9 @@ import { FPS, FRAME } from '@sotto/core/edit/format'
 import { rgbToYuv } from '@sotto/core/edit/grade'
 import { backgroundColorOf, panesOf } from '@sotto/core/edit/layout'
 import { sourceIdOf } from '@sotto/core/edit/sources'
-import { AS_BT709, conformPicture } from '../../media/conform.js'
+import { conformPicture } from '../../media/conform.js'
 import { inputArgs, seekArgs } from '../../media/ffmpeg.js'
-import { fillFilter, gradeFilters } from './color.js'
+import { drawColor, drawGraded } from './color.js'
 import { HOLD, lasting } from './frames.js'
 import { playedRange } from './plan.js'
 
@@ -39,8 +39,7 @@ function openVideo ({ graph, threads }, video, playing) {
 function drawBackground ({ graph, edit, assets }) {
   if (assets.background) return drawStill(graph, assets.background)
   const rgb = [...Buffer.from(backgroundColorOf(edit).slice(1), 'hex')].map((level) => level / 255)
-  const canvas = `color=size=${FRAME.width}x${FRAME.height}:rate=${FPS}`
-  return graph.pipe([], [canvas, 'format=yuv420p', 'trim=end_frame=1', fillFilter(rgbToYuv(rgb)), AS_BT709])
+  return drawColor(graph, FRAME, rgbToYuv(rgb))
 }
 
 /** `count` frames of one layer of the scene: a clip's filtered panes on the background. */
@@ -50,13 +49,13 @@ export function drawClip (context, { slot: { clip }, playedMs }, count) {
   const panes = panesOf(clip, pictureOf, FRAME)
   const isStill = panes.every(({ part }) => pictureOf(part).isStill)
   const drawn = lasting(isStill ? 1 : count)
-  const look = edit.filter ? gradeFilters(FILTERS[edit.filter].grade) : []
 
   function drawPane (under, { part, crop, box }) {
     const picture = pictureOf(part)
     const source = picture.isStill ? openStill(graph, picture) : openVideo(context, picture, { clip, part, playedMs })
+    const plain = graph.pipe(source, [...conformPicture(picture, box, crop), ...drawn])
     // A frame that may be held is shared, so whatever draws on it must copy it. The look comes last, and makes that copy.
-    const pane = graph.pipe(source, [...conformPicture(picture, box, crop), ...drawn, ...look])
+    const pane = edit.filter ? drawGraded(graph, plain, FILTERS[edit.filter].grade, { picture, size: box }) : plain
     const hidesAll = box.width === FRAME.width && box.height === FRAME.height && !picture.hasAlpha
     // `xstack` only copies, where `overlay` blends every pixel.
     const laying = picture.hasAlpha ? `overlay=${box.x}:${box.y}` : `xstack=layout=0_0|${box.x}_${box.y}`

@@ -35,7 +35,7 @@ async function assertDrawsItsScenes (projectFor, size) {
 test('every transition draws its scenes', () => assertDrawsItsScenes((keys) => ({
   clips: [500, 500, 300, 500, 500, 500, 100].map((outMs, index) => clipOf(Object.values(keys)[index % 3], outMs)),
   transitions: Object.keys(TRANSITIONS).map((type, afterClip) => ({ type, afterClip }))
-})))
+}), { width: 108, height: 192 }))
 
 test('every effect draws its scenes, alone and over others and a transition', () => assertDrawsItsScenes(({ tall, wide }) => ({
   clips: [clipOf(tall, 2600), clipOf(wide, 500)],

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag'
 import { canSeeMember, hiddenMemberIds } from './people.js'
 import { canCommentOnPost, canModeratePost, canSeePost } from './posts.js'
 import { belongsToRoom, canCommentInRoom, canEnterRoom, canModerateRoom, isMembersOnlyNow } from './rooms.js'
+import { tallyWithout } from './tallies.js'
 
 /** By target type, a query for the viewer's rights in a comment thread. It gives no row if the thread is hidden. */
 export const THREAD_RIGHTS = {
@@ -21,13 +22,10 @@ const isKeptFrom = (viewer, roomId) => sql`(comment.members_only and not ${belon
 export const canSeeComment = (viewer, roomId) =>
   sql`(${canSeeMember(viewer, sql`comment.author_id`)} and not ${isKeptFrom(viewer, roomId)})`
 
-const tallyWithout = (counted, hiddenRows) => sql`coalesce((
-  select total - (select count(*)::int from (${hiddenRows}) hidden) from tallies where target_id = post.id and counted = ${counted}), 0)`
-
 export const visibleLikeCount = (viewer) =>
-  tallyWithout('likes', sql`select from likes where post_id = post.id and user_id = any(${hiddenMemberIds(viewer)})`)
+  tallyWithout(sql`post.id`, 'likes', sql`select from likes where post_id = post.id and user_id = any(${hiddenMemberIds(viewer)})`)
 
-export const visibleCommentCount = (viewer) => tallyWithout('comments', sql`
+export const visibleCommentCount = (viewer) => tallyWithout(sql`post.id`, 'comments', sql`
   select id from comments where target_id = post.id and author_id = any(${hiddenMemberIds(viewer)})
   union
   select id from comments comment where target_id = post.id and ${isKeptFrom(viewer, sql`post.room_id`)}`)

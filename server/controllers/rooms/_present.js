@@ -3,15 +3,14 @@ import { hiddenMemberIds } from '../../access/people.js'
 import {
   canCommentInRoom, canConfigureRoom, canEnterRoom, canFindRoom, canModerateRoom, canPostInRoom, canViewInRoom, roleIn
 } from '../../access/rooms.js'
+import { tallyWithout } from '../../access/tallies.js'
 import { found, refused } from '../../errors.js'
 
 const ROOM_ID = sql`room.id`
 
-const seatCount = (viewer, status) => sql`coalesce((
-  select total - (
-    select count(*)::int from unnest(${hiddenMemberIds(viewer)}) hidden (id)
-    where (select status from room_members where room_id = room.id and user_id = hidden.id) = counted)
-  from tallies where target_id = room.id and counted = ${status}), 0)`
+const seatCount = (viewer, status) => tallyWithout(ROOM_ID, status, sql`
+  select from unnest(${hiddenMemberIds(viewer)}) unseen (id)
+  where (select status from room_members where room_id = room.id and user_id = unseen.id) = ${status}`)
 
 export const roomColumns = (viewer) => sql`
   room.id, room.owner_id, room.name, room.description, room.visibility, room.can_view_media, room.can_comment,
